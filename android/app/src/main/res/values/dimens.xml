@@ -1,0 +1,3 @@
+<resources>
+    <dimen name="splash_icon_size">192dp</dimen>
+</resources>
