@@ -1,0 +1,44 @@
+import {createSlice, type Dispatch, type PayloadAction} from '@reduxjs/toolkit';
+import type {RecordStoreEvents} from 'repositories/recordStore';
+
+export type Notice =
+  | 'unreadableRecord'
+  | 'vibratorMissing'
+  | 'sessionFailed'
+  | 'recordingDiscarded'
+  | 'deleteFailed'
+  | 'shareFailed'
+  | 'updateRequired';
+
+export const noticesSlice = createSlice({
+  name: 'notices',
+  initialState: {queue: [] as Notice[], isSaveFailing: false},
+  reducers: {
+    noticeRaised(state, {payload: notice}: PayloadAction<Notice>) {
+      if (!state.queue.includes(notice)) {
+        state.queue.push(notice);
+      }
+    },
+    noticeDismissed(state) {
+      state.queue.shift();
+    },
+    saveFailureChanged(state, {payload}: PayloadAction<boolean>) {
+      state.isSaveFailing = payload;
+    },
+  },
+  selectors: {
+    selectNotice: state => state.queue.at(0),
+    selectIsSaveFailing: state => state.isSaveFailing,
+  },
+});
+
+export const {noticeRaised, noticeDismissed, saveFailureChanged} =
+  noticesSlice.actions;
+export const {selectNotice, selectIsSaveFailing} = noticesSlice.selectors;
+
+export function createRecordStoreEvents(dispatch: Dispatch): RecordStoreEvents {
+  return {
+    onUnreadableRecord: () => dispatch(noticeRaised('unreadableRecord')),
+    onSaveFailureChange: isFailing => dispatch(saveFailureChanged(isFailing)),
+  };
+}
