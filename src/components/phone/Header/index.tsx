@@ -1,0 +1,57 @@
+import {useNavigation} from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {IconButton} from 'components/phone/IconButton';
+import {Text} from 'components/Text';
+import {t} from 'i18n';
+import {colors, radii, spacing} from 'theme';
+
+export interface HeaderProps {
+  title: string;
+  /** Replaces the back button. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function Header({title, leading, trailing}: HeaderProps) {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      {leading ?? (
+        <IconButton
+          label={t('phone.back')}
+          glyph={ChevronLeft}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      <Text
+        role="heading"
+        size={19}
+        weight="black"
+        numberOfLines={2}
+        style={styles.title}>
+        {title}
+      </Text>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 60,
+    marginTop: spacing.md,
+    marginHorizontal: spacing.md,
+    padding: spacing.xs,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.accentBorder,
+    backgroundColor: colors.background,
+    boxShadow: `0 4px 18px ${colors.accentGlow}`,
+    zIndex: 1,
+  },
+  title: {flex: 1, paddingHorizontal: spacing.xs},
+});

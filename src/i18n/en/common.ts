@@ -1,0 +1,38 @@
+export const common = {
+  appName: 'Hashmark',
+  cancel: 'Cancel',
+  delete: 'Delete',
+  deleteGame: 'Delete game',
+  deleteGameQuestion: 'Delete this game?',
+  ok: 'OK',
+  retry: 'Retry',
+  loading: 'Loading',
+  loadFailed: 'Couldn’t open your games.',
+  foulsLoadFailed: 'Couldn’t open the fouls.',
+  saveFailing: 'Changes aren’t saved yet. Free up some storage.',
+  decrease: 'Decrease %{name}',
+  increase: 'Increase %{name}',
+  play: 'Play %{foul}',
+  pause: 'Pause %{foul}',
+  unplayable: 'Can’t play this recording',
+  halftime: 'Halftime',
+  team: {home: 'Home', away: 'Away'},
+  foulCount: {zero: 'No fouls', one: '1 foul', other: '%{count} fouls'},
+  foulProgress: {
+    one: '%{doneCount} of 1 foul',
+    other: '%{doneCount} of %{count} fouls',
+  },
+  quarter: 'Q%{quarter}',
+  overtime: {one: 'OT', other: 'OT%{count}'},
+  notice: {
+    unreadableRecord:
+      'Some saved data couldn’t be read. It was kept, and the rest is safe.',
+    vibratorMissing: 'This watch can’t vibrate, so keep an eye on the clocks.',
+    sessionFailed:
+      'Alerts may not reach you with the screen dimmed. Reopen Hashmark to fix this.',
+    recordingDiscarded: 'A recording had no audio and wasn’t saved.',
+    deleteFailed: 'Couldn’t delete the game. Try again.',
+    shareFailed: 'Couldn’t share this recording. Try again.',
+    updateRequired: 'Update Hashmark on your watch and phone to sync.',
+  },
+};

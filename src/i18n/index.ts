@@ -1,0 +1,2 @@
+export * from './formats';
+export {t} from './translate';

@@ -1,0 +1,4 @@
+export {createStyleHook} from './createStyleHook';
+export {DisplayProvider, useDisplay} from './DisplayProvider';
+export {navigationTheme} from './navigationTheme';
+export * from './tokens';
