@@ -1,0 +1,95 @@
+import {View} from 'react-native';
+import {Text} from 'components/Text';
+import {
+  OVERTIME_QUARTER,
+  TEAMS,
+  type GameContent,
+  type Team,
+} from 'domain/game';
+import {getTeamTimeoutLimit, getTeamTimeoutsUsed} from 'domain/teamTimeouts';
+import {formatQuarter, t} from 'i18n';
+import {styles} from './styles';
+
+/** The names of the game's halves and overtimes, by half index. */
+function getHalfNames({overtimeCount}: GameContent): string[] {
+  const overtimeNames = Array.from({length: overtimeCount}, (_, index) =>
+    formatQuarter({quarter: OVERTIME_QUARTER, overtimeCount: index + 1}),
+  );
+  return [
+    t('phone.detail.firstHalf'),
+    t('phone.detail.secondHalf'),
+    ...overtimeNames,
+  ];
+}
+
+interface CellProps {
+  game: GameContent;
+  team: Team;
+  halfIndex: number;
+  halfName: string;
+}
+
+function TeamTimeoutCell({game, team, halfIndex, halfName}: CellProps) {
+  const usedCount = getTeamTimeoutsUsed(game, team, halfIndex);
+  const limit = getTeamTimeoutLimit(game, halfIndex);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('phone.detail.timeoutsLabel', {
+        team: t(`common.team.${team}`),
+        half: halfName,
+        usedCount,
+        limit,
+      })}
+      style={[styles.tableCell, styles.timeoutCell]}>
+      <Text size={14}>{usedCount}</Text>
+      {Array.from({length: limit}, (_, index) => (
+        <View
+          key={index}
+          style={[styles.timeoutMark, index < usedCount && styles.usedMark]}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** A row per half, so that any number of overtimes fits. */
+export function TeamTimeoutTable({game}: {game: GameContent}) {
+  const headings = [
+    t('phone.detail.timeoutsUsed'),
+    ...TEAMS.map(team => t(`common.team.${team}`)),
+  ];
+  return (
+    <View style={styles.table}>
+      <View style={styles.tableRow}>
+        {headings.map(heading => (
+          <Text
+            key={heading}
+            size={12}
+            weight="semiBold"
+            color="textSecondary"
+            style={styles.tableCell}>
+            {heading}
+          </Text>
+        ))}
+      </View>
+      {getHalfNames(game).map((halfName, halfIndex) => (
+        <View key={halfName} style={styles.tableRow}>
+          <Text size={14} style={styles.tableCell}>
+            {halfName}
+          </Text>
+          {TEAMS.map(team => (
+            <TeamTimeoutCell
+              key={team}
+              game={game}
+              team={team}
+              halfIndex={halfIndex}
+              halfName={halfName}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}

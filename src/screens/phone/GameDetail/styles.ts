@@ -1,0 +1,74 @@
+import {StyleSheet} from 'react-native';
+import {colors, MIN_TOUCH_SIZE, radii, spacing} from 'theme';
+
+export const styles = StyleSheet.create({
+  list: {padding: spacing.md},
+  listHeader: {
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+    marginBottom: spacing.sm,
+  },
+  listItem: {paddingBottom: spacing.md},
+
+  summary: {gap: spacing.sm},
+  statistics: {flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm},
+  statistic: {flexGrow: 1, minWidth: '33%', paddingRight: spacing.sm},
+  table: {
+    gap: 6,
+    marginTop: spacing.xs,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  tableRow: {flexDirection: 'row', alignItems: 'flex-end'},
+  tableCell: {width: '33.3%'},
+  timeoutCell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingRight: spacing.sm,
+  },
+  timeoutMark: {
+    width: 16,
+    height: 4,
+    flexShrink: 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.sliderTrack,
+  },
+  usedMark: {backgroundColor: colors.highlight},
+
+  foul: {gap: spacing.sm, padding: spacing.md},
+  absentAudio: {gap: spacing.xs, padding: spacing.xs},
+  playerRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  track: {flex: 1, paddingLeft: spacing.sm},
+  trackLabels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+  // Extends under the labels, for a full touch height in a compact row.
+  slider: {
+    height: MIN_TOUCH_SIZE,
+    marginTop: -spacing.md,
+    marginBottom: -spacing.sm,
+  },
+
+  field: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.sm,
+  },
+  note: {
+    paddingVertical: spacing.md,
+    textAlignVertical: 'center',
+    backgroundColor: colors.surfaceElevated,
+  },
+  titleField: {
+    borderWidth: 1,
+    borderColor: colors.sliderTrack,
+    backgroundColor: colors.surface,
+  },
+  invalidField: {borderColor: colors.accentText},
+  counter: {alignSelf: 'flex-end'},
+});

@@ -1,0 +1,6 @@
+import {createStyleHook} from 'theme';
+
+export const useStyles = createStyleHook(({scale, centerAt}) => ({
+  chip: {gap: scale(3), paddingHorizontal: scale(8)},
+  seconds: {...centerAt(96, 78, 120, 70), pointerEvents: 'none'},
+}));
