@@ -12,6 +12,11 @@ const DATE_FORMATS = {
   day: '%-d',
 };
 
+const STORAGE_UNITS = [
+  ['GB', 1e9],
+  ['MB', 1e6],
+] as const;
+
 /** `7:41` */
 export function formatSeconds(totalSec: number): string {
   const seconds = String(totalSec % 60).padStart(2, '0');
@@ -88,7 +93,11 @@ export function formatGameDuration(durationMs: number): string {
     : t('phone.detail.minutes', {minutes});
 }
 
-/** `1.4 MB` */
+/** `1.4 MB`, in the decimal units of Android's storage settings. */
 export function formatByteCount(byteCount: number): string {
-  return i18n.numberToHumanSize(byteCount);
+  const [unit, unitByteCount] = STORAGE_UNITS.find(
+    ([, minByteCount]) => byteCount >= minByteCount,
+  ) ?? ['kB', 1e3];
+  const size = byteCount / unitByteCount;
+  return `${Number(size.toFixed(size < 10 ? 1 : 0))} ${unit}`;
 }

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {Pressable, StyleSheet} from 'react-native';
 import Modal from 'react-native-modal';
 import {colors, TRANSITION_MS} from 'theme';
 
@@ -20,11 +20,12 @@ export function ConfirmDialog({onDismiss, backdropOpacity, children}: Props) {
       isVisible
       animationIn="fadeIn"
       animationInTiming={TRANSITION_MS}
-      backdropColor={colors.background}
+      customBackdrop={
+        <Pressable aria-hidden style={styles.backdrop} onPress={onDismiss} />
+      }
       backdropOpacity={backdropOpacity}
       backdropTransitionInTiming={TRANSITION_MS}
       onBackButtonPress={onDismiss}
-      onBackdropPress={onDismiss}
       statusBarTranslucent
       style={styles.modal}>
       {children}
@@ -32,4 +33,7 @@ export function ConfirmDialog({onDismiss, backdropOpacity, children}: Props) {
   );
 }
 
-const styles = StyleSheet.create({modal: {margin: 0}});
+const styles = StyleSheet.create({
+  modal: {margin: 0},
+  backdrop: {flex: 1, backgroundColor: colors.background},
+});

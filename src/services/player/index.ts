@@ -1,10 +1,6 @@
 import type {Foul} from 'domain/foul';
-import {clamp} from 'domain/numbers';
 import type {PlaybackResult, Spec as PlayerModule} from 'native/NativePlayer';
 import type {AudioFiles} from 'services/audioFiles';
-
-/** MediaPlayer fails on a seek at or past the last ADTS frame. */
-const SEEK_END_MARGIN_MS = 100;
 
 export interface Player {
   hasAudioOutput(): boolean;
@@ -20,13 +16,8 @@ export function createPlayer(
 ): Player {
   return {
     hasAudioOutput: () => playerModule.hasAudioOutput(),
-    play(foul, startMs) {
-      const maxStartMs = Math.max(0, foul.durationMs - SEEK_END_MARGIN_MS);
-      return playerModule.play(
-        audioFiles.getPath(foul.fileUri),
-        clamp(Math.round(startMs), 0, maxStartMs),
-      );
-    },
+    play: (foul, startMs) =>
+      playerModule.play(audioFiles.getPath(foul.fileUri), startMs),
     stop: () => playerModule.stop(),
     getPositionMs: () => playerModule.getPositionMs(),
   };

@@ -8,8 +8,7 @@ import {useDisplay, WATCH_BASE_DIAMETER} from 'theme';
 import {PageIndicator} from './PageIndicator';
 import {useStyles} from './styles';
 
-const PAGE_CHANGE_DISTANCE = 40;
-const PAGE_CHANGE_VELOCITY = 0.4;
+const PAGE_CHANGE_DISTANCE = 28;
 
 interface Props {
   /** Each needs a `key`. */
@@ -42,20 +41,16 @@ export function Pager({pages, pageIndex, onPageChange}: Props) {
         clamp(restingOffset + distance, -lastIndex * pageWidth, 0),
       );
     },
-    onEnd(distance, velocity) {
+    onEnd(distance) {
       setIsDragging(false);
-      const direction = Math.sign(distance);
-      if (
-        Math.abs(distance) > scale(PAGE_CHANGE_DISTANCE) ||
-        velocity * direction > PAGE_CHANGE_VELOCITY
-      ) {
-        onPageChange(clamp(pageIndex - direction, 0, lastIndex));
+      if (Math.abs(distance) > scale(PAGE_CHANGE_DISTANCE)) {
+        onPageChange(clamp(pageIndex - Math.sign(distance), 0, lastIndex));
       }
     },
   });
 
   return (
-    <View testID="pager" style={styles.viewport} {...swipeProps}>
+    <View style={styles.viewport} {...swipeProps}>
       <Animated.View
         style={[
           styles.track,

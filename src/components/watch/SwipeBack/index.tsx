@@ -28,7 +28,7 @@ export function SwipeBack({onBack, children}: Props) {
   });
 
   return (
-    <View testID="swipe-back" style={styles.frame} {...swipeProps}>
+    <View style={styles.frame} {...swipeProps}>
       <Animated.View
         style={[styles.content, {transform: [{translateX: offset}]}]}>
         {children}

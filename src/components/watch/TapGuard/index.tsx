@@ -1,12 +1,6 @@
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 
 /** An invisible view that absorbs the taps on its area. */
-export function TapGuard({style}: {style?: StyleProp<ViewStyle>}) {
-  return (
-    <View
-      testID="tap-guard"
-      collapsable={false}
-      style={style ?? StyleSheet.absoluteFill}
-    />
-  );
+export function TapGuard({style}: {style: StyleProp<ViewStyle>}) {
+  return <View collapsable={false} style={style} />;
 }

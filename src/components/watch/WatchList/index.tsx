@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {ScrollView, View, type StyleProp, type ViewStyle} from 'react-native';
-import {createStyleHook} from 'theme';
+import {colors, createStyleHook} from 'theme';
 import {ScrollIndicator} from './ScrollIndicator';
 
 interface Props {
@@ -34,7 +34,7 @@ export function WatchList({footer, contentStyle, children}: Props) {
         ]}>
         {children}
       </ScrollView>
-      {footer}
+      {footer && <View style={styles.footer}>{footer}</View>}
       {isScrollable && (
         <ScrollIndicator
           visibleFraction={viewportHeight / contentHeight}
@@ -53,6 +53,11 @@ const useStyles = createStyleHook(({scale}) => ({
     paddingTop: scale(12),
     paddingHorizontal: scale(18),
   },
-  aboveFooter: {paddingBottom: scale(6)},
+  // The shadow fades out the rows that scroll under the footer.
+  footer: {
+    backgroundColor: colors.background,
+    boxShadow: `0 ${scale(-3)}px ${scale(10)}px ${scale(9)}px ${colors.background}`,
+  },
+  aboveFooter: {paddingBottom: scale(16)},
   aboveEdge: {paddingBottom: scale(44)},
 }));

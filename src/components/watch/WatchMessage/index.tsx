@@ -47,6 +47,6 @@ const useStyles = createStyleHook(({scale}) => ({
     paddingHorizontal: scale(12),
   },
   warning: {maxWidth: scale(152)},
-  question: {maxWidth: scale(116), paddingTop: scale(8)},
+  question: {maxWidth: scale(124), paddingTop: scale(6)},
   buttons: {alignSelf: 'stretch', alignItems: 'center', paddingTop: scale(4)},
 }));

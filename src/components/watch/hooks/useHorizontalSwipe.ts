@@ -1,41 +1,45 @@
-import {useLayoutEffect, useRef, useState} from 'react';
-import {PanResponder} from 'react-native';
+import {useRef} from 'react';
+import type {GestureResponderEvent, ViewProps} from 'react-native';
 
 /** A touch that travels further than this is a swipe, not a tap. */
 export const SWIPE_SLOP = 16;
 
+/** Each `distance` is from touch-down, and positive to the right. */
 interface SwipeHandlers {
   canStart(distance: number): boolean;
   onMove(distance: number): void;
-  /** Receives 0 for both values when the system cancels the gesture. */
-  onEnd(distance: number, velocity: number): void;
+  /** Receives 0 when the system cancels the gesture. */
+  onEnd(distance: number): void;
 }
 
 /** Returns view props that take a horizontal swipe from any control inside. */
-export function useHorizontalSwipe(handlers: SwipeHandlers) {
-  const latestHandlers = useRef(handlers);
-  useLayoutEffect(() => {
-    latestHandlers.current = handlers;
-  });
+export function useHorizontalSwipe({
+  canStart,
+  onMove,
+  onEnd,
+}: SwipeHandlers): ViewProps {
+  const origin = useRef({pageX: 0, pageY: 0});
+  const getDistance = ({nativeEvent}: GestureResponderEvent) =>
+    nativeEvent.pageX - origin.current.pageX;
 
-  const [panResponder] = useState(() => {
-    // PanResponder restarts `dx` at the grant, which would drop the slop.
-    let grantDistance = 0;
-    return PanResponder.create({
-      onMoveShouldSetPanResponder(_event, {dx, dy}) {
-        grantDistance = dx;
-        return (
-          Math.abs(dx) > Math.max(SWIPE_SLOP, Math.abs(dy)) &&
-          latestHandlers.current.canStart(dx)
-        );
-      },
-      onPanResponderTerminationRequest: () => false,
-      onPanResponderMove: (_event, {dx}) =>
-        latestHandlers.current.onMove(grantDistance + dx),
-      onPanResponderRelease: (_event, {dx, vx}) =>
-        latestHandlers.current.onEnd(grantDistance + dx, vx),
-      onPanResponderTerminate: () => latestHandlers.current.onEnd(0, 0),
-    });
-  });
-  return panResponder.panHandlers;
+  return {
+    onStartShouldSetResponderCapture({nativeEvent: {pageX, pageY}}) {
+      origin.current = {pageX, pageY};
+      return false;
+    },
+    onMoveShouldSetResponder(event) {
+      const distance = getDistance(event);
+      const verticalDistance = event.nativeEvent.pageY - origin.current.pageY;
+      return (
+        Math.abs(distance) > Math.max(SWIPE_SLOP, Math.abs(verticalDistance)) &&
+        canStart(distance)
+      );
+    },
+    // Returning true keeps a native scroll view from taking the gesture.
+    onResponderGrant: () => true,
+    onResponderTerminationRequest: () => false,
+    onResponderMove: event => onMove(getDistance(event)),
+    onResponderRelease: event => onEnd(getDistance(event)),
+    onResponderTerminate: () => onEnd(0),
+  };
 }

@@ -60,8 +60,7 @@ export const styles = StyleSheet.create({
     borderRadius: radii.sm,
   },
   note: {
-    paddingVertical: spacing.md,
-    textAlignVertical: 'center',
+    paddingVertical: 15,
     backgroundColor: colors.surfaceElevated,
   },
   titleField: {

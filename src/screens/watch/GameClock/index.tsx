@@ -42,7 +42,7 @@ export function GameClock({game, onQuarterTap, onMicTap}: Props) {
         <GameClockText
           testID="game-clock"
           period={game}
-          size={showsUndo ? 40 : 58}
+          size={showsUndo ? 38 : 58}
           color={clock.color}
         />
       </TimedButton>

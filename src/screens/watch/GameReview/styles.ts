@@ -9,6 +9,7 @@ export const useStyles = createStyleHook(({scale, centerAt}) => ({
     left: 0,
     top: 0,
     bottom: 0,
+    zIndex: -1,
     backgroundColor: colors.accentBorder,
   },
   // The whole list moves when Undo leaves it.

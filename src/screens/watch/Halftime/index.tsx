@@ -40,7 +40,7 @@ export function Halftime({game}: {game: Game}) {
         <CountdownText
           testID="halftime-clock"
           endsAt={game.halftimeEndsAt}
-          size={showsUndo ? 40 : 54}
+          size={showsUndo ? 38 : 54}
         />
       </View>
       <StatusLine />

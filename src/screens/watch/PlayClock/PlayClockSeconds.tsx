@@ -8,7 +8,7 @@ import {useStyles} from './styles';
 
 export function PlayClockSeconds() {
   const styles = useStyles();
-  const {isIdle, isExpired, remainingSec, color} = usePlayClock();
+  const {isIdle, isExpired, lengthSec, remainingSec, color} = usePlayClock();
   return (
     <>
       <View style={styles.seconds}>
@@ -18,7 +18,7 @@ export function PlayClockSeconds() {
           weight="black"
           color={isIdle ? 'textMuted' : color}
           isFixedSize>
-          {isIdle ? '––' : remainingSec}
+          {isIdle ? lengthSec : remainingSec}
         </Text>
       </View>
       <StatusLine>
