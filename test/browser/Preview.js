@@ -135,7 +135,7 @@ class Preview {
 const LIBRARY_WARNINGS = /^props\.pointerEvents is deprecated/;
 
 const test = baseTest.extend({
-  async preview({page}, use) {
+  async preview({page}, runTest) {
     const problems = [];
     page.on('pageerror', error => problems.push(error.message));
     page.on('console', message => {
@@ -144,7 +144,7 @@ const test = baseTest.extend({
         problems.push(message.text());
       }
     });
-    await use(new Preview(page));
+    await runTest(new Preview(page));
     expect(problems, 'console warnings and errors').toEqual([]);
   },
 });

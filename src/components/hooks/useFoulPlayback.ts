@@ -20,10 +20,12 @@ export function useFoulPlayback(player: Player, foul: Foul) {
     if (!isPlaying) {
       return;
     }
-    const timer = setInterval(
-      () => setPositionMs(player.getPositionMs()),
-      POSITION_INTERVAL_MS,
-    );
+    const timer = setInterval(() => {
+      // A tick can come between the end of playback and this effect's cleanup.
+      if (currentPlayback.current !== null) {
+        setPositionMs(player.getPositionMs());
+      }
+    }, POSITION_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isPlaying, player]);
 

@@ -49,6 +49,8 @@ export const styles = StyleSheet.create({
   },
   // Extends under the labels, for a full touch height in a compact row.
   slider: {
+    // Stretches the native view inside the library's wrapper to that height.
+    flexDirection: 'row',
     height: MIN_TOUCH_SIZE,
     marginTop: -spacing.md,
     marginBottom: -spacing.sm,
