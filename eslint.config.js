@@ -134,6 +134,7 @@ module.exports = [
         btoa: 'readonly',
         performance: 'readonly',
         jest: 'readonly',
+        test: 'readonly',
         expect: 'readonly',
         beforeEach: 'readonly',
         afterEach: 'readonly',

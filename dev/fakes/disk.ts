@@ -17,6 +17,8 @@ export interface FakeDisk {
   files: StringMap;
 }
 
+const MAX_SQLITE_VARIABLE_COUNT = 999;
+
 export const RECORDINGS_PATH = '/files/recordings';
 
 export function createFakeStorage(
@@ -26,6 +28,9 @@ export function createFakeStorage(
 ): KeyValueStorage {
   function read<Result>(name: string, keys: string[], getResult: () => Result) {
     return process.runOperation(name, keys, () => {
+      if (keys.length > MAX_SQLITE_VARIABLE_COUNT) {
+        throw new Error('SQLITE_ERROR: too many SQL variables');
+      }
       if (conditions.recordReads === 'failing') {
         throw new Error('SQLITE_IOERR: disk I/O error');
       }

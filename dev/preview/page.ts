@@ -58,6 +58,8 @@ function bindClick(id: string, onClick: () => void) {
 bindSelect('link', mode => preview.link.setMode(mode as LinkMode));
 bindSelect('microphone', state => {
   preview.watchConditions.microphone = state as WatchConditions['microphone'];
+  // Stands in for the return from the system settings.
+  watchFrame.contentDocument?.dispatchEvent(new Event('visibilitychange'));
 });
 bindSelect('storage', state => {
   preview.watchConditions.freeByteCount =

@@ -17,8 +17,7 @@ function GameSessionController() {
 }
 
 function WatchDisplay() {
-  const ambientUpdatedAtMs = useAmbientUpdate();
-  const isAmbient = ambientUpdatedAtMs !== null;
+  const {isAmbient} = useAmbientUpdate();
   return (
     <View style={styles.display}>
       <View aria-hidden={isAmbient} style={styles.display}>
@@ -27,7 +26,7 @@ function WatchDisplay() {
           <NoticeDialog />
         </Visibility>
       </View>
-      {isAmbient && <Ambient updatedAtMs={ambientUpdatedAtMs} />}
+      {isAmbient && <Ambient />}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import {EpochMsSchema, IsoTimestampSchema, toIsoTimestamp} from './timestamps';
 
 export const MAX_TITLE_CHARACTERS = 60;
 export const OVERTIME_QUARTER = 5;
+export const MAX_OVERTIME_COUNT = 99;
 export const TEAMS = ['home', 'away'] as const;
 
 export type Team = (typeof TEAMS)[number];
@@ -27,7 +28,7 @@ function createLengthSecSchema(optionName: 'quarterMin' | 'halftimeMin') {
 export const PeriodSchema = v.object({
   status: v.picklist(['active', 'halftime', 'ended']),
   quarter: v.picklist([1, 2, 3, 4, OVERTIME_QUARTER]),
-  overtimeCount: createIntegerSchema({min: 0, max: 1_000}),
+  overtimeCount: createIntegerSchema({min: 0, max: MAX_OVERTIME_COUNT}),
   clockRemainingMs: CountSchema,
   /** Stays true past expiry. Use `isClockRunning` for the current state. */
   clockRunning: v.boolean(),

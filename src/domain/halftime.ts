@@ -1,7 +1,7 @@
 import type {Game} from './game';
 import {clamp, MINUTE_MS} from './numbers';
 
-export const MAX_HALFTIME_MS = 60 * MINUTE_MS;
+const MAX_HALFTIME_MS = 60 * MINUTE_MS;
 
 export function getHalftimeRemainingMs(game: Game, nowMs: number): number {
   return Math.max(0, (game.halftimeEndsAt ?? nowMs) - nowMs);

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import {
   getPeriodLengthMs,
+  MAX_OVERTIME_COUNT,
   OVERTIME_QUARTER,
   PeriodSchema,
   type Game,
@@ -70,7 +71,7 @@ export function endHalftime(game: Game, nowMs: number): Game | null {
 }
 
 export function startOvertime(game: Game, nowMs: number): Game | null {
-  if (!isFinalPeriod(game)) {
+  if (!isFinalPeriod(game) || game.overtimeCount === MAX_OVERTIME_COUNT) {
     return null;
   }
   const changedGame = addOvertimeTeamTimeouts({

@@ -13,7 +13,7 @@ const HALF_COUNT = 2;
 const TEAM_TIMEOUTS_PER_OVERTIME = 1;
 
 /** The index into `timeoutsUsed`: 0 and 1 for the halves, then each overtime. */
-export function getHalfIndex(period: Period): number {
+function getHalfIndex(period: Period): number {
   if (period.quarter === OVERTIME_QUARTER) {
     return HALF_COUNT - 1 + period.overtimeCount;
   }

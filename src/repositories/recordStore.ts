@@ -5,6 +5,9 @@ import {createWriteQueue} from './writeQueue';
 const STORAGE_FORMAT_VERSION = 1;
 const BACKUP_KEY_PREFIX = 'unreadable/';
 
+/** SQLite before Android 12 binds at most 999 variables in one query. */
+const MAX_KEYS_PER_READ = 500;
+
 export type RecordSchema<Data> = v.GenericSchema<unknown, Data>;
 
 export interface RecordStoreEvents {
@@ -29,6 +32,15 @@ export function createRecordStore(
     }
   }
 
+  async function readEntries(keys: string[]) {
+    const entries: [string, string | null][] = [];
+    for (let index = 0; index < keys.length; index += MAX_KEYS_PER_READ) {
+      const batchKeys = keys.slice(index, index + MAX_KEYS_PER_READ);
+      entries.push(...Object.entries(await storage.getMany(batchKeys)));
+    }
+    return entries;
+  }
+
   /** Resolves with the records that exist and are readable. */
   async function readMany<Data>(
     keys: string[],
@@ -40,7 +52,7 @@ export function createRecordStore(
       v.object({version: v.literal(STORAGE_FORMAT_VERSION), data: dataSchema}),
     );
     const records: Data[] = [];
-    for (const [key, value] of Object.entries(await storage.getMany(keys))) {
+    for (const [key, value] of await readEntries(keys)) {
       const result = v.safeParse(recordSchema, value);
       if (result.success) {
         records.push(result.output.data as Data);

@@ -88,6 +88,9 @@ function findLayoutProblems({isRound, isClockFace}) {
     if (Math.min(box.width, box.height) < MIN_TOUCH_SIZE - TOLERANCE) {
       problems.push(`control "${name}" is ${box.width} x ${box.height}`);
     }
+    if (box.left < -TOLERANCE || box.right > innerWidth + TOLERANCE) {
+      problems.push(`control "${name}" extends beyond the display`);
+    }
     const isCircular = Math.abs(box.width - box.height) < TOLERANCE;
     const buttonRadius = box.width / 2;
     if (

@@ -62,10 +62,10 @@ test.each([
   },
 );
 
-describe('with 300 games', () => {
+describe('with 1,200 games', () => {
   const launchPhone = () =>
     launchPhoneWith(
-      Array.from({length: 300}, (_, index) =>
+      Array.from({length: 1_200}, (_, index) =>
         buildSampleGame(START_MS - index * DAY_MS, 1),
       ),
     );

@@ -30,6 +30,7 @@ test('a whole down takes one tap per event, each confirmed by feel', async () =>
     'singleClick',
     'singleClick',
     'doubleClick',
+    'doubleClick',
   ]);
   expect(watch.hasText('11:48')).toBe(true);
 });

@@ -70,6 +70,19 @@ test('a save on another page changes no page', async () => {
   expect(watch.hasText('Play clock')).toBe(true);
 });
 
+test('the mic opens ready to record right after a save on another page', async () => {
+  const {watch} = await createAppsInGame();
+  await watch.startRecording();
+  await watch.swipeRight();
+  await watch.swipeRight();
+  await wait(60_000);
+
+  await watch.tap('mic-button');
+  await wait(2_000);
+
+  expect(watch.hasText('Tap to record')).toBe(true);
+});
+
 test('a recording continues through a period change and shows in halftime', async () => {
   const {watch} = await createAppsInGame();
   await watch.startRecording();

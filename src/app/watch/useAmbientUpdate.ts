@@ -1,24 +1,24 @@
 import {useEffect, useState} from 'react';
 import {useWatchServices} from 'services/ServicesContext';
 
-/** Returns the time of the latest ambient update, or null while interactive. */
-export function useAmbientUpdate(): number | null {
-  const {gameSession, timeSource, syncTransport} = useWatchServices();
-  const [updatedAtMs, setUpdatedAtMs] = useState(() =>
-    gameSession.isAmbient() ? timeSource.getNowMs() : null,
-  );
+/** Returns a new object, and so renders, at each ambient update. */
+export function useAmbientUpdate(): {isAmbient: boolean} {
+  const {gameSession, syncTransport} = useWatchServices();
+  const [update, setUpdate] = useState(() => ({
+    isAmbient: gameSession.isAmbient(),
+  }));
 
   useEffect(
     () =>
       gameSession.onAmbientUpdate(isAmbient => {
-        setUpdatedAtMs(isAmbient ? timeSource.getNowMs() : null);
+        setUpdate({isAmbient});
         if (!isAmbient) {
           // Waking is not a resume, so the link raises no event for it.
           syncTransport.checkReachability();
         }
       }),
-    [gameSession, syncTransport, timeSource],
+    [gameSession, syncTransport],
   );
 
-  return updatedAtMs;
+  return update;
 }

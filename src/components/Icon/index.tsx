@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import {memo} from 'react';
 import {colors, useDisplay, type ColorName} from 'theme';
 
 export type Glyph = LucideIcon;
@@ -10,14 +11,16 @@ interface Props {
   isFilled?: boolean;
 }
 
-export function Icon({glyph: Svg, size, color = 'text', isFilled}: Props) {
-  const {scale} = useDisplay();
-  return (
-    <Svg
-      size={scale(size)}
-      color={colors[color]}
-      fill={isFilled ? colors[color] : 'none'}
-      strokeWidth={2.4}
-    />
-  );
-}
+export const Icon = memo(
+  ({glyph: Svg, size, color = 'text', isFilled}: Props) => {
+    const {scale} = useDisplay();
+    return (
+      <Svg
+        size={scale(size)}
+        color={colors[color]}
+        fill={isFilled ? colors[color] : 'none'}
+        strokeWidth={2.4}
+      />
+    );
+  },
+);

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Icon, type Glyph} from 'components/Icon';
 import {Text} from 'components/Text';
-import {spacing, type ColorName} from 'theme';
+import {spacing, useDisplay, type ColorName} from 'theme';
 
 export interface IconLabelProps {
   text: string;
@@ -19,12 +19,13 @@ export function IconLabel({
   isFilled,
   size = 12,
 }: IconLabelProps) {
+  const {fontScale} = useDisplay();
   return (
     <View style={styles.row}>
       {glyph && (
         <Icon
           glyph={glyph}
-          size={isFilled ? size - 3 : size}
+          size={(isFilled ? size - 3 : size) * fontScale}
           color={color}
           isFilled={isFilled}
         />

@@ -18,7 +18,7 @@ export const rootReducer = combineSlices(
 );
 
 export type PhoneState = ReturnType<typeof rootReducer>;
-export type PhoneDependencies = PhoneServices & {
+type PhoneDependencies = PhoneServices & {
   repositories: PhoneRepositories;
 };
 export type PhoneDispatch = ThunkDispatch<

@@ -10,9 +10,3 @@ export const DEVICE_SLICES = [
   noticesSlice,
   settingsSlice,
 ] as const;
-
-/** Both checks walk the whole state on each action, which stalls debug builds. */
-export const MIDDLEWARE_OPTIONS = {
-  immutableCheck: false,
-  serializableCheck: false,
-} as const;

@@ -1,7 +1,6 @@
-import {createSlice, type Dispatch, type PayloadAction} from '@reduxjs/toolkit';
-import type {RecordStoreEvents} from 'repositories/recordStore';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-export type Notice =
+type Notice =
   | 'unreadableRecord'
   | 'vibratorMissing'
   | 'sessionFailed'
@@ -35,10 +34,3 @@ export const noticesSlice = createSlice({
 export const {noticeRaised, noticeDismissed, saveFailureChanged} =
   noticesSlice.actions;
 export const {selectNotice, selectIsSaveFailing} = noticesSlice.selectors;
-
-export function createRecordStoreEvents(dispatch: Dispatch): RecordStoreEvents {
-  return {
-    onUnreadableRecord: () => dispatch(noticeRaised('unreadableRecord')),
-    onSaveFailureChange: isFailing => dispatch(saveFailureChanged(isFailing)),
-  };
-}

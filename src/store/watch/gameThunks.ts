@@ -10,6 +10,7 @@ import {chargeTeamTimeout, refundTeamTimeout} from 'domain/teamTimeouts';
 import type {UndoOffer} from 'domain/undo';
 import {playPattern} from './hapticThunks';
 import {playClockReset, playClockStarted} from './playClockSlice';
+import {recordingResultDismissed} from './recordingSlice';
 import {stopRecording} from './recordingThunks';
 import {gameUpdated, selectActiveGame, selectGames} from './recordsSlice';
 import type {WatchThunk} from './rootReducer';
@@ -100,6 +101,7 @@ export function changePeriod(rule: GameRule, atMs: number): WatchThunk {
     }
     if (game?.status === 'ended') {
       dispatch(stopRecording());
+      dispatch(recordingResultDismissed());
     }
   };
 }
@@ -124,5 +126,12 @@ export function startPlayClock(
   return dispatch => {
     dispatch(playClockStarted({lengthSec, atMs}));
     dispatch(playPattern(lengthSec === 40 ? 'singleClick' : 'doubleClick'));
+  };
+}
+
+export function stopPlayClock(): WatchThunk {
+  return dispatch => {
+    dispatch(playClockReset());
+    dispatch(playPattern('doubleClick'));
   };
 }

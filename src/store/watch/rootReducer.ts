@@ -22,7 +22,7 @@ export const rootReducer = combineSlices(
 );
 
 export type WatchState = ReturnType<typeof rootReducer>;
-export type WatchDependencies = WatchServices & {
+type WatchDependencies = WatchServices & {
   repositories: WatchRepositories;
 };
 export type WatchDispatch = ThunkDispatch<

@@ -5,7 +5,10 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from 'components/phone/IconButton';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
-import {colors, radii, spacing} from 'theme';
+import {colors, radii, spacing, useDisplay} from 'theme';
+
+/** The header does not scroll, so its title must leave room for the content. */
+const MAX_TITLE_FONT_SCALE = 1.4;
 
 export interface HeaderProps {
   title: string;
@@ -16,6 +19,7 @@ export interface HeaderProps {
 
 export function Header({title, leading, trailing}: HeaderProps) {
   const navigation = useNavigation();
+  const {fontScale} = useDisplay();
   return (
     <View style={styles.header}>
       {leading ?? (
@@ -27,7 +31,7 @@ export function Header({title, leading, trailing}: HeaderProps) {
       )}
       <Text
         role="heading"
-        size={19}
+        size={19 * Math.min(1, MAX_TITLE_FONT_SCALE / fontScale)}
         weight="black"
         numberOfLines={2}
         style={styles.title}>
@@ -53,5 +57,5 @@ const styles = StyleSheet.create({
     boxShadow: `0 4px 18px ${colors.accentGlow}`,
     zIndex: 1,
   },
-  title: {flex: 1, paddingHorizontal: spacing.xs},
+  title: {flex: 1, minWidth: 0, paddingHorizontal: spacing.xs},
 });

@@ -47,10 +47,11 @@ export function useTimeSample<Value extends string | number | boolean>(
 export function useCountdown(
   endsAt: number | null,
   round: (remainingMs: number) => number,
+  intervalMs?: number,
 ): number {
-  return useTimeSample(endsAt, nowMs =>
-    round(Math.max(0, (endsAt ?? nowMs) - nowMs)),
-  );
+  const sample = (nowMs: number) =>
+    round(Math.max(0, (endsAt ?? nowMs) - nowMs));
+  return useTimeSample(endsAt, sample, intervalMs);
 }
 
 /** Uses a single timer, which fires at `deadlineMs`. */

@@ -5,6 +5,7 @@ import {Text} from 'components/Text';
 import {isInProgress} from 'domain/game';
 import {getGameDurationMs, type ReceivedGame} from 'domain/receivedGame';
 import {formatDate, formatGameDuration, formatPeriod, t} from 'i18n';
+import {useDisplay} from 'theme';
 import {styles} from './styles';
 import {TeamTimeoutTable} from './TeamTimeoutTable';
 
@@ -33,30 +34,33 @@ function Statistic({value, caption}: {value: string; caption: string}) {
   );
 }
 
-export const GameSummary = memo(({game}: {game: ReceivedGame}) => (
-  <Card style={styles.summary}>
-    {game.title.length > MAX_HEADER_TITLE_LENGTH && (
-      <Text size={16}>{game.title}</Text>
-    )}
-    <Text size={13} weight="semiBold" color="textSecondary">
-      {formatDate(game.createdAt, 'full')}
-    </Text>
-    <View style={styles.statistics}>
-      <Statistic
-        value={describePeriods(game)}
-        caption={t('phone.detail.quarterLength', {
-          minutes: game.quarterLengthSec / 60,
-        })}
-      />
-      <Statistic
-        value={formatGameDuration(getGameDurationMs(game))}
-        caption={t('phone.detail.duration')}
-      />
-      <Statistic
-        value={String(game.foulCount)}
-        caption={t('phone.detail.fouls')}
-      />
-    </View>
-    <TeamTimeoutTable game={game} />
-  </Card>
-));
+export const GameSummary = memo(({game}: {game: ReceivedGame}) => {
+  const {fontScale} = useDisplay();
+  return (
+    <Card style={styles.summary}>
+      {game.title.length * fontScale > MAX_HEADER_TITLE_LENGTH && (
+        <Text size={16}>{game.title}</Text>
+      )}
+      <Text size={13} weight="semiBold" color="textSecondary">
+        {formatDate(game.createdAt, 'full')}
+      </Text>
+      <View style={styles.statistics}>
+        <Statistic
+          value={describePeriods(game)}
+          caption={t('phone.detail.quarterLength', {
+            minutes: game.quarterLengthSec / 60,
+          })}
+        />
+        <Statistic
+          value={formatGameDuration(getGameDurationMs(game))}
+          caption={t('phone.detail.duration')}
+        />
+        <Statistic
+          value={String(game.foulCount)}
+          caption={t('phone.detail.fouls')}
+        />
+      </View>
+      <TeamTimeoutTable game={game} />
+    </Card>
+  );
+});

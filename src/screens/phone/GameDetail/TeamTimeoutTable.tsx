@@ -8,7 +8,7 @@ import {
 } from 'domain/game';
 import {getTeamTimeoutLimit, getTeamTimeoutsUsed} from 'domain/teamTimeouts';
 import {formatQuarter, t} from 'i18n';
-import {styles} from './styles';
+import {colors, createStyleHook, radii, spacing} from 'theme';
 
 /** The names of the game's halves and overtimes, by half index. */
 function getHalfNames({overtimeCount}: GameContent): string[] {
@@ -30,6 +30,7 @@ interface CellProps {
 }
 
 function TeamTimeoutCell({game, team, halfIndex, halfName}: CellProps) {
+  const styles = useStyles();
   const usedCount = getTeamTimeoutsUsed(game, team, halfIndex);
   const limit = getTeamTimeoutLimit(game, halfIndex);
   return (
@@ -42,7 +43,7 @@ function TeamTimeoutCell({game, team, halfIndex, halfName}: CellProps) {
         usedCount,
         limit,
       })}
-      style={[styles.tableCell, styles.timeoutCell]}>
+      style={[styles.teamColumn, styles.timeoutCell]}>
       <Text size={14}>{usedCount}</Text>
       {Array.from({length: limit}, (_, index) => (
         <View
@@ -56,27 +57,28 @@ function TeamTimeoutCell({game, team, halfIndex, halfName}: CellProps) {
 
 /** A row per half, so that any number of overtimes fits. */
 export function TeamTimeoutTable({game}: {game: GameContent}) {
+  const styles = useStyles();
   const headings = [
     t('phone.detail.timeoutsUsed'),
     ...TEAMS.map(team => t(`common.team.${team}`)),
   ];
   return (
     <View style={styles.table}>
-      <View style={styles.tableRow}>
-        {headings.map(heading => (
+      <View style={styles.row}>
+        {headings.map((heading, index) => (
           <Text
             key={heading}
             size={12}
             weight="semiBold"
             color="textSecondary"
-            style={styles.tableCell}>
+            style={index === 0 ? styles.halfColumn : styles.teamColumn}>
             {heading}
           </Text>
         ))}
       </View>
       {getHalfNames(game).map((halfName, halfIndex) => (
-        <View key={halfName} style={styles.tableRow}>
-          <Text size={14} style={styles.tableCell}>
+        <View key={halfName} style={styles.row}>
+          <Text size={14} style={styles.halfColumn}>
             {halfName}
           </Text>
           {TEAMS.map(team => (
@@ -93,3 +95,25 @@ export function TeamTimeoutTable({game}: {game: GameContent}) {
     </View>
   );
 }
+
+const useStyles = createStyleHook(({fontScale}) => ({
+  table: {
+    gap: 6,
+    marginTop: spacing.xs,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  row: {flexDirection: 'row', alignItems: 'flex-end'},
+  halfColumn: {flex: Math.min(fontScale, 1.4)},
+  teamColumn: {flex: 1},
+  timeoutCell: {flexDirection: 'row', alignItems: 'center', gap: 3},
+  timeoutMark: {
+    flex: 1,
+    maxWidth: '12%',
+    height: 4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.sliderTrack,
+  },
+  usedMark: {backgroundColor: colors.highlight},
+}));

@@ -64,9 +64,7 @@ export const GameRow = memo(({game, previousCreatedAt, onOpen}: Props) => {
           </Text>
         </View>
         <View style={styles.description}>
-          <Text size={16} numberOfLines={3}>
-            {game.title}
-          </Text>
+          <Text size={16}>{game.title}</Text>
           <View style={styles.details}>
             <Text size={13} weight="semiBold" color="textSecondary">
               {foulsText}

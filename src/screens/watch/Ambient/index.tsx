@@ -1,9 +1,8 @@
 import {View} from 'react-native';
 import {Text} from 'components/Text';
-import {useHasPassed} from 'components/watch/hooks/useTimeSample';
+import {useCountdown} from 'components/watch/hooks/useTimeSample';
 import type {Game} from 'domain/game';
-import {getClockEndsAt, getRemainingMs} from 'domain/gameClock';
-import {getHalftimeRemainingMs} from 'domain/halftime';
+import {getClockEndsAt} from 'domain/gameClock';
 import {roundUpToMinutes} from 'domain/rounding';
 import {getTeamTimeoutsLeft} from 'domain/teamTimeouts';
 import {formatCountdown, formatPeriod, t} from 'i18n';
@@ -21,15 +20,13 @@ function Caption({children}: {children: string}) {
 }
 
 /** A running countdown shows an upper bound, which stays true between updates. */
-function GameFace({game, nowMs}: {game: Game; nowMs: number}) {
+function GameFace({game}: {game: Game}) {
   const isHalftime = game.status === 'halftime';
   const endsAt = isHalftime ? game.halftimeEndsAt : getClockEndsAt(game);
-  const hasExpired = useHasPassed(endsAt);
+  // Sampled at each render, and by a timer only at expiry.
+  const remainingMin = useCountdown(endsAt, roundUpToMinutes, Infinity);
   const isRecording = useWatchSelector(selectIsRecorderBusy);
-  const remainingMs = isHalftime
-    ? getHalftimeRemainingMs(game, nowMs)
-    : getRemainingMs(game, nowMs);
-  const isCounting = endsAt !== null && !hasExpired;
+  const isCounting = remainingMin > 0;
 
   return (
     <>
@@ -43,8 +40,8 @@ function GameFace({game, nowMs}: {game: Game; nowMs: number}) {
         color="textAmbient"
         isFixedSize>
         {isCounting
-          ? t('watch.ambient.minutes', {minutes: roundUpToMinutes(remainingMs)})
-          : formatCountdown(hasExpired ? 0 : remainingMs)}
+          ? t('watch.ambient.minutes', {minutes: remainingMin})
+          : formatCountdown(endsAt === null ? game.clockRemainingMs : 0)}
       </Text>
       {!isHalftime && (
         <Caption>
@@ -59,8 +56,8 @@ function GameFace({game, nowMs}: {game: Game; nowMs: number}) {
   );
 }
 
-/** The dimmed face. `updatedAtMs` is the time of the latest ambient update. */
-export function Ambient({updatedAtMs}: {updatedAtMs: number}) {
+/** The dimmed face. Its parent renders it at each ambient update. */
+export function Ambient() {
   const styles = useStyles();
   const game = useWatchSelector(selectActiveGame);
   return (
@@ -68,7 +65,7 @@ export function Ambient({updatedAtMs}: {updatedAtMs: number}) {
       {game === undefined ? (
         <Caption>{t('common.appName')}</Caption>
       ) : (
-        <GameFace game={game} nowMs={updatedAtMs} />
+        <GameFace game={game} />
       )}
     </View>
   );

@@ -34,7 +34,8 @@ export function useGameViewModel(game: Game) {
   const pages = game.status === 'halftime' ? HALFTIME_PAGES : PERIOD_PAGES;
 
   function showPage(nextPage: GamePage) {
-    if (page === 'record' && nextPage !== 'record') {
+    const isLeavingRecordPage = page === 'record' && nextPage !== 'record';
+    if (isSaved || isLeavingRecordPage) {
       dispatch(recordingResultDismissed());
     }
     setPage(nextPage);

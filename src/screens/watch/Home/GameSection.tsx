@@ -21,7 +21,7 @@ function GameRow({game, onOpen}: {game: Game; onOpen(gameId: string): void}) {
       borderRadius={radii.lg}
       contentStyle={styles.gameRow}
       onTap={() => onOpen(game.id)}>
-      <Text size={12} isCentered numberOfLines={2}>
+      <Text size={12} isCentered>
         {game.title}
       </Text>
       <IconLabel {...syncLabel} />

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo from 'lucide-react-native/icons/undo-2';
 import {View} from 'react-native';
@@ -11,12 +12,14 @@ import {WatchList} from 'components/watch/WatchList';
 import {formatPeriod, t} from 'i18n';
 import {Launch} from 'screens/watch/Launch';
 import {SaveWarning} from 'screens/watch/SaveWarning';
+import {useWatchSelector} from 'store/watch/hooks';
+import {selectActiveGame} from 'store/watch/recordsSlice';
 import {ActiveGameCard} from './ActiveGameCard';
 import {GameSection} from './GameSection';
 import {useStyles} from './styles';
 import {useHomeViewModel} from './useHomeViewModel';
 
-export function Home() {
+function HomeList() {
   const styles = useStyles();
   const viewModel = useHomeViewModel();
   const {activeGame, recentGames, question, openReview} = viewModel;
@@ -92,4 +95,13 @@ export function Home() {
       )}
     </WatchList>
   );
+}
+
+/** Unmounted behind a game in progress, whose every tap would render the list. */
+export function Home() {
+  const isFocused = useIsFocused();
+  const hasGame = useWatchSelector(
+    state => selectActiveGame(state) !== undefined,
+  );
+  return hasGame && !isFocused ? null : <HomeList />;
 }

@@ -19,6 +19,6 @@ export const useFaceStyles = createStyleHook(
     bottomButton: centerAt(96, 161, MIN_TOUCH_SIZE),
     rightButton: centerAt(144, 141, MIN_TOUCH_SIZE),
     undoButton: centerAt(153, 82, 54),
-    statusLine: {...centerAt(96, 110, 150, 20), pointerEvents: 'none'},
+    statusLine: {...centerAt(96, 111, 150, 20), pointerEvents: 'none'},
   }),
 );
