@@ -41,6 +41,16 @@ export function emulateTouchWithMouse(): void {
     },
     true,
   );
+  // A browser scrolls clipped content, such as a sliding page, to a focused control.
+  window.addEventListener(
+    'scroll',
+    ({target}) => {
+      if (target instanceof HTMLDivElement) {
+        target.scrollLeft = 0;
+      }
+    },
+    true,
+  );
   window.addEventListener(
     'click',
     event => {

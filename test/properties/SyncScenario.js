@@ -230,8 +230,10 @@ export class SyncScenario {
     this.messageFaults = [];
     this.setPhoneDiskFull(false);
     link.setMode('ok');
-    await advanceTimers(200_000);
+    // Long enough for a relaunch. Delayed messages then arrive after the game's end.
+    await advanceTimers(1_000);
     this.stores.watch.dispatch(changePeriod(endGame, Date.now()));
+    await advanceTimers(200_000);
     // A game deleted on the phone after its sync comes back only on request.
     this.requestSync(
       game => game.syncState === 'failed' || this.deletedGameIds.has(game.id),

@@ -44,7 +44,9 @@ function TeamTimeoutCell({game, team, halfIndex, halfName}: CellProps) {
         limit,
       })}
       style={[styles.teamColumn, styles.timeoutCell]}>
-      <Text size={14}>{usedCount}</Text>
+      <Text size={14} style={styles.usedCount}>
+        {usedCount}
+      </Text>
       {Array.from({length: limit}, (_, index) => (
         <View
           key={index}
@@ -108,6 +110,7 @@ const useStyles = createStyleHook(({fontScale}) => ({
   halfColumn: {flex: Math.min(fontScale, 1.4)},
   teamColumn: {flex: 1},
   timeoutCell: {flexDirection: 'row', alignItems: 'center', gap: 3},
+  usedCount: {paddingRight: spacing.xs},
   timeoutMark: {
     flex: 1,
     maxWidth: '12%',

@@ -5,7 +5,6 @@ import {ListMessage} from 'components/watch/ListMessage';
 import {PillButton} from 'components/watch/PillButton';
 import {QuestionDialog} from 'components/watch/QuestionDialog';
 import {TapGuard} from 'components/watch/TapGuard';
-import {WatchList} from 'components/watch/WatchList';
 import {WatchWarning} from 'components/watch/WatchWarning';
 import type {Game} from 'domain/game';
 import {t} from 'i18n';
@@ -13,7 +12,7 @@ import type {WatchScreenProps} from 'screens/watch/routes';
 import {SaveWarning} from 'screens/watch/SaveWarning';
 import {useWatchSelector} from 'store/watch/hooks';
 import {selectGame} from 'store/watch/recordsSlice';
-import {FoulButton} from './FoulButton';
+import {FoulList} from './FoulList';
 import {useStyles} from './styles';
 import {SyncFooter} from './SyncFooter';
 import {useGameReviewViewModel} from './useGameReviewViewModel';
@@ -32,55 +31,65 @@ function Review({game}: {game: Game}) {
       />
     );
   }
+
+  const header = (
+    <>
+      {' '}
+      <ListHeading>{game.title}</ListHeading>
+      {undoActionName !== undefined && (
+        <PillButton
+          testID="undo-button"
+          label={t('watch.undo.label', {action: undoActionName})}
+          size={13}
+          variant="highlight"
+          color="background"
+          onTap={viewModel.reopenGame}
+        />
+      )}
+      <SaveWarning />
+      {game.foulCount === 0 && (
+        <ListMessage>{t('watch.review.noFouls')}</ListMessage>
+      )}
+      {game.foulCount > 0 && !viewModel.hasAudioOutput && (
+        <ListMessage color="warning">
+          {t('watch.review.noAudioOutput')}
+        </ListMessage>
+      )}
+    </>
+  );
+  const actions = (
+    <>
+      {' '}
+      {viewModel.canReopen && (
+        <PillButton
+          label={t('watch.review.reopen')}
+          glyph={Undo}
+          size={13}
+          color="highlight"
+          onTap={viewModel.reopenGame}
+        />
+      )}
+      {viewModel.canDelete && (
+        <PillButton
+          label={t('common.deleteGame')}
+          glyph={Trash}
+          size={13}
+          color="accentText"
+          onTap={() => viewModel.setIsAskingToDelete(true)}
+        />
+      )}
+    </>
+  );
+
   return (
     <>
-      <WatchList footer={<SyncFooter game={game} onSync={viewModel.sync} />}>
-        <ListHeading>{game.title}</ListHeading>
-        {undoActionName !== undefined && (
-          <PillButton
-            testID="undo-button"
-            label={t('watch.undo.label', {action: undoActionName})}
-            size={13}
-            variant="highlight"
-            color="background"
-            onTap={viewModel.reopenGame}
-          />
-        )}
-        <SaveWarning />
-        {game.foulCount === 0 && (
-          <ListMessage>{t('watch.review.noFouls')}</ListMessage>
-        )}
-        {game.foulCount > 0 && !viewModel.hasAudioOutput && (
-          <ListMessage color="warning">
-            {t('watch.review.noAudioOutput')}
-          </ListMessage>
-        )}
-        {fouls?.map(foul => (
-          <FoulButton
-            key={foul.id}
-            foul={foul}
-            canPlay={viewModel.checkAudioOutput}
-          />
-        ))}
-        {viewModel.canReopen && (
-          <PillButton
-            label={t('watch.review.reopen')}
-            glyph={Undo}
-            size={13}
-            color="highlight"
-            onTap={viewModel.reopenGame}
-          />
-        )}
-        {viewModel.canDelete && (
-          <PillButton
-            label={t('common.deleteGame')}
-            glyph={Trash}
-            size={13}
-            color="accentText"
-            onTap={() => viewModel.setIsAskingToDelete(true)}
-          />
-        )}
-      </WatchList>
+      <FoulList
+        fouls={fouls}
+        canPlay={viewModel.checkAudioOutput}
+        header={header}
+        actions={actions}
+        footer={<SyncFooter game={game} onSync={viewModel.sync} />}
+      />
       {viewModel.isGuarded && <TapGuard style={styles.listGuard} />}
       {viewModel.isAskingToDelete && (
         <QuestionDialog

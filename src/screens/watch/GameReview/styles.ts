@@ -1,6 +1,7 @@
 import {colors, createStyleHook, MIN_TOUCH_SIZE} from 'theme';
 
 export const useStyles = createStyleHook(({scale, centerAt}) => ({
+  section: {gap: scale(4)},
   foul: {minHeight: scale(MIN_TOUCH_SIZE), overflow: 'hidden'},
   foulContent: {flexDirection: 'row', gap: scale(5)},
   foulLabel: {flexShrink: 1},
