@@ -25,7 +25,7 @@ export function IconLabel({
       {glyph && (
         <Icon
           glyph={glyph}
-          size={(isFilled ? size - 3 : size) * fontScale}
+          size={(isFilled ? size - 3 : size) * Math.min(fontScale, 1.5)}
           color={color}
           isFilled={isFilled}
         />

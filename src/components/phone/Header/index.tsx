@@ -33,7 +33,7 @@ export function Header({title, leading, trailing}: HeaderProps) {
         role="heading"
         size={19 * Math.min(1, MAX_TITLE_FONT_SCALE / fontScale)}
         weight="black"
-        numberOfLines={2}
+        numberOfLines={fontScale > 1 ? 1 : 2}
         style={styles.title}>
         {title}
       </Text>

@@ -64,7 +64,7 @@ const useStyles = createStyleHook(({scale}) => ({
   // The shadow fades out the rows that scroll under the footer.
   footer: {
     backgroundColor: colors.background,
-    boxShadow: `0 ${scale(-3)}px ${scale(10)}px ${scale(9)}px ${colors.background}`,
+    boxShadow: `0 0 ${scale(7)}px ${scale(6)}px ${colors.background}`,
   },
   aboveFooter: {paddingBottom: scale(16)},
   aboveEdge: {paddingBottom: scale(44)},
