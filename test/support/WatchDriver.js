@@ -15,12 +15,16 @@ export class WatchDriver extends AppDriver {
     return this.vibrations.splice(0).map(vibration => vibration.pattern);
   }
 
-  async swipe(distance, target) {
+  swipe(distance, target) {
     const control = target
       ? this.getControl(target)
       : this.view.getAllByRole('button').at(-1);
+    return this.swipeFrom(control, distance);
+  }
+
+  async swipeFrom(element, distance) {
     let release;
-    await perform(() => (release = dragFrom(control, distance)));
+    await perform(() => (release = dragFrom(element, distance)));
     await perform(release);
   }
 

@@ -23,7 +23,7 @@ export function touchDown(control, event = createTouchEvent()) {
   control.props.onStartShouldSetResponderCapture?.(event);
   const acceptsTouch = control.props.onStartShouldSetResponder(event);
   if (acceptsTouch) {
-    control.props.onResponderGrant(event);
+    control.props.onResponderGrant?.(event);
   }
   return acceptsTouch;
 }
@@ -41,8 +41,16 @@ function findSwipeViews(element) {
   return [...(isSwipeView ? [element] : []), ...findSwipeViews(element.parent)];
 }
 
-/** Drags from `control` by `distance` and returns a function that lifts the finger. */
-export function dragFrom(control, distance) {
+function findStartResponder(element) {
+  const isResponder =
+    typeof element.type === 'string' && element.props.onStartShouldSetResponder;
+  return isResponder ? element : findStartResponder(element.parent);
+}
+
+/** Drags from `element` by `distance` and returns a function that lifts the finger. */
+export function dragFrom(element, distance) {
+  const control = findStartResponder(element);
+  // Only the views above the current responder can take a gesture from it.
   const swipeViews = findSwipeViews(control);
   const startEvent = createTouchEvent({pageX: 0});
   const slopEvent = createTouchEvent({pageX: 20 * Math.sign(distance)});
@@ -55,7 +63,7 @@ export function dragFrom(control, distance) {
   const responder = swipeViews.find(view =>
     view.props.onMoveShouldSetResponder(slopEvent),
   );
-  control.props.onResponderTerminate(slopEvent);
+  control.props.onResponderTerminate?.(slopEvent);
   responder.props.onResponderGrant(slopEvent);
   responder.props.onResponderMove(endEvent);
   return () => responder.props.onResponderRelease(endEvent);

@@ -55,6 +55,16 @@ test('a back swipe on a dialog cancels it', async () => {
   expect(watch.getPeriod()).toBe('Q4');
 });
 
+test('a back swipe on the text of a dialog leaves the screen behind it open', async () => {
+  const watch = await createWatchInQuarter(4);
+  await watch.tap('quarter-button');
+
+  await watch.swipeFrom(watch.view.getByText('End game or Overtime?'), 100);
+
+  expect(watch.hasText('End game or Overtime?')).toBe(false);
+  expect(watch.getPeriod()).toBe('Q4');
+});
+
 test('each overtime has its own label and one timeout per team', async () => {
   const watch = await createWatchInQuarter(4);
 

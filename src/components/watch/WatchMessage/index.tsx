@@ -23,27 +23,32 @@ export function WatchMessage({
 }: WatchMessageProps) {
   const styles = useStyles();
   return (
-    <WatchList contentStyle={styles.content}>
-      {glyph && <Icon glyph={glyph} size={22} color="warning" />}
-      <Text
-        role="alert"
-        size={glyph ? 13 : 14}
-        isCentered
-        style={glyph ? styles.warning : styles.question}>
-        {title}
-      </Text>
-      {detail !== undefined && <ListMessage>{detail}</ListMessage>}
-      <View style={styles.buttons}>{children}</View>
+    <WatchList contentStyle={styles.list}>
+      {/* Unclaimed, a touch would go to a dialog's Modal, and its swipe to the screen behind. */}
+      <View style={styles.content} onStartShouldSetResponder={() => true}>
+        {glyph && <Icon glyph={glyph} size={22} color="warning" />}
+        <Text
+          role="alert"
+          size={glyph ? 13 : 14}
+          isCentered
+          style={glyph ? styles.warning : styles.question}>
+          {title}
+        </Text>
+        {detail !== undefined && <ListMessage>{detail}</ListMessage>}
+        <View style={styles.buttons}>{children}</View>
+      </View>
     </WatchList>
   );
 }
 
 const useStyles = createStyleHook(({scale}) => ({
+  list: {paddingTop: 0, paddingBottom: 0, paddingHorizontal: 0},
   content: {
+    flexGrow: 1,
+    gap: scale(4),
     alignItems: 'center',
     justifyContent: 'center',
-    paddingTop: scale(18),
-    paddingBottom: scale(18),
+    paddingVertical: scale(18),
     paddingHorizontal: scale(12),
   },
   warning: {maxWidth: scale(152)},
