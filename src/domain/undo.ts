@@ -23,3 +23,8 @@ export function getUndoOffer(game: Game): UndoOffer | null {
   }
   return null;
 }
+
+/** Makes every action of `game` final. */
+export function clearUndoHistory(game: Game): Game {
+  return {...game, lastPeriodChange: null, recentTeamTimeouts: []};
+}

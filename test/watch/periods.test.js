@@ -237,6 +237,18 @@ describe('undo', () => {
     expect(watch.getFoulLabels()).toEqual(['Q4 10:20 · 0:04']);
   });
 
+  test('the previous game offers no timeout undo once a new one has started', async () => {
+    const {watch} = await createAppsInGame();
+    await watch.tap('timeout-home');
+    await watch.swipeRight();
+    await watch.tap('New game', 'End game', 'Start');
+    await watch.swipeRight();
+
+    await watch.tap(/^Game Oct 9/);
+
+    expect(watch.hasControl(/^Undo/)).toBe(false);
+  });
+
   test('a game cannot be reopened once a new one has started', async () => {
     const {watch} = await createAppsInGame();
     await watch.finishGame();

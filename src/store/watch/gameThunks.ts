@@ -7,7 +7,7 @@ import {revertPeriodChange} from 'domain/periods';
 import type {PlayClockLengthSec} from 'domain/playClock';
 import type {GameOptions} from 'domain/settings';
 import {chargeTeamTimeout, refundTeamTimeout} from 'domain/teamTimeouts';
-import type {UndoOffer} from 'domain/undo';
+import {clearUndoHistory, type UndoOffer} from 'domain/undo';
 import {playPattern} from './hapticThunks';
 import {playClockReset, playClockStarted} from './playClockSlice';
 import {recordingResultDismissed} from './recordingSlice';
@@ -50,7 +50,7 @@ export function startGame(title: string, options: GameOptions): WatchThunk {
     }
     const latestGame = selectGames(getState()).at(0);
     if (latestGame !== undefined) {
-      dispatch(gameUpdated({game: {...latestGame, lastPeriodChange: null}}));
+      dispatch(gameUpdated({game: clearUndoHistory(latestGame)}));
     }
     // No stored deadline is reachable now that the latest game cannot reopen.
     timeSource.alignWithWallClock();
