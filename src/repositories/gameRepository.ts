@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type {Foul} from 'domain/foul';
 import type {GameContent} from 'domain/game';
+import type {AudioFiles} from 'services/audioFiles';
 import type {RecordSchema, RecordStore} from './recordStore';
 
 const GAME_KEY_PREFIX = 'game/';
@@ -11,7 +12,8 @@ export interface GameRepository<StoredGame, StoredFoul> {
   /** Reads no foul list, except to finish an interrupted delete. */
   loadAllGames(): Promise<StoredGame[]>;
   loadFouls(gameId: string): Promise<StoredFoul[]>;
-  saveGame(game: StoredGame): void;
+  /** Stores `fouls`, if given, in the same transaction. */
+  saveGame(game: StoredGame, fouls?: StoredFoul[]): void;
   saveFouls(gameId: string, fouls: StoredFoul[]): void;
   /**
    * Removes the game record, calls `onRemoved`, then removes its files and its
@@ -31,7 +33,8 @@ export function createGameRepository<
   records: RecordStore,
   gameSchema: RecordSchema<StoredGame>,
   foulSchema: RecordSchema<StoredFoul>,
-  removeFiles: (gameId: string, fouls: StoredFoul[]) => Promise<void>,
+  audioFiles: AudioFiles,
+  removeShareCopies?: (gameId: string) => Promise<void>,
 ): GameRepository<StoredGame, StoredFoul> {
   const defineGame = (gameId: string) =>
     records.defineRecord(GAME_KEY_PREFIX + gameId, gameSchema);
@@ -44,7 +47,8 @@ export function createGameRepository<
   // needs no write and works on a full disk.
   async function finishDelete(gameId: string, fouls: StoredFoul[]) {
     try {
-      await removeFiles(gameId, fouls);
+      await Promise.all(fouls.map(foul => audioFiles.remove(foul.fileUri)));
+      await removeShareCopies?.(gameId);
       await records.remove(FOULS_KEY_PREFIX + gameId);
     } catch {
       // The foul list remains, so the next launch repeats this step.
@@ -68,7 +72,12 @@ export function createGameRepository<
       return records.readMany([...gameKeys], gameSchema);
     },
     loadFouls,
-    saveGame: game => defineGame(game.id).save(game),
+    saveGame(game, fouls) {
+      defineGame(game.id).save(game);
+      if (fouls !== undefined) {
+        defineFouls(game.id).save(fouls);
+      }
+    },
     saveFouls: (gameId, fouls) => defineFouls(gameId).save(fouls),
     async deleteGame(gameId, fouls, onRemoved) {
       await records.remove(GAME_KEY_PREFIX + gameId);

@@ -16,10 +16,8 @@ export function createPhoneRepositories(
       records,
       ReceivedGameSchema,
       ReceivedFoulSchema,
-      async (gameId, fouls) => {
-        await Promise.all(fouls.map(foul => audioFiles.remove(foul.fileUri)));
-        await fileSharing.removeCopies(gameId);
-      },
+      audioFiles,
+      fileSharing.removeCopies,
     ),
     settings: records.defineRecord('settings', SettingsSchema),
     deliveredSettingsRevision: records.defineRecord(

@@ -63,21 +63,20 @@ export function createRecordStore(
     return records;
   }
 
-  function write(key: string, data: unknown) {
+  function writeRecord(key: string, data: unknown) {
     const record = {version: STORAGE_FORMAT_VERSION, data};
     writeQueue.write(key, JSON.stringify(record));
   }
 
   return {
     readMany,
-    write,
     remove: writeQueue.remove,
     flush: writeQueue.flush,
     getAllKeys: () => storage.getAllKeys(),
     /** Binds a key to its schema. */
     defineRecord: <Data>(key: string, dataSchema: RecordSchema<Data>) => ({
       load: async () => (await readMany([key], dataSchema)).at(0),
-      save: (data: Data) => write(key, data),
+      save: (data: Data) => writeRecord(key, data),
     }),
   };
 }

@@ -17,14 +17,7 @@ export function createWatchRepositories(
   let storedAnchor: TimeAnchor | undefined;
 
   return {
-    games: createGameRepository(
-      records,
-      GameSchema,
-      FoulSchema,
-      async (_gameId, fouls) => {
-        await Promise.all(fouls.map(foul => audioFiles.remove(foul.fileUri)));
-      },
-    ),
+    games: createGameRepository(records, GameSchema, FoulSchema, audioFiles),
     settings: records.defineRecord('settings', SettingsSchema),
     activeGameId: records.defineRecord('activeGameId', v.nullable(IdSchema)),
     timeAnchor: {

@@ -25,5 +25,3 @@ export function assembleDeviceServices(platform: DevicePlatform) {
     syncTransport: createSyncTransport(platform.deviceLink, audioFiles),
   };
 }
-
-export type DeviceServices = ReturnType<typeof assembleDeviceServices>;

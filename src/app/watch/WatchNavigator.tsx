@@ -9,9 +9,9 @@ import {Home} from 'screens/watch/Home';
 import {Launch} from 'screens/watch/Launch';
 import {NewGame} from 'screens/watch/NewGame';
 import type {WatchRoutes} from 'screens/watch/routes';
-import {selectLaunchStatus} from 'store/shared/launchSlice';
+import {selectIsLoaded} from 'store/shared/launchSlice';
 import {useWatchSelector} from 'store/watch/hooks';
-import {selectActiveGame} from 'store/watch/recordsSlice';
+import {selectHasActiveGame} from 'store/watch/recordsSlice';
 import {navigationTheme} from 'theme';
 
 const Stack = createNativeStackNavigator<WatchRoutes>();
@@ -23,10 +23,8 @@ function renderScreenLayout({children}: {children: ReactElement}) {
 }
 
 export function WatchNavigator() {
-  const hasGame = useWatchSelector(
-    state => selectActiveGame(state) !== undefined,
-  );
-  const isLoaded = useWatchSelector(selectLaunchStatus) === 'ready';
+  const hasGame = useWatchSelector(selectHasActiveGame);
+  const isLoaded = useWatchSelector(selectIsLoaded);
 
   // A game in progress opens before the other games have loaded.
   if (!hasGame && !isLoaded) {

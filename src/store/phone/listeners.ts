@@ -7,10 +7,7 @@ export function addPersistenceListeners(startListening: StartPhoneListening) {
   startListening({
     actionCreator: gameUpdated,
     effect({payload: {game, fouls}}, {extra: {repositories}}) {
-      repositories.games.saveGame(game);
-      if (fouls !== undefined) {
-        repositories.games.saveFouls(game.id, fouls);
-      }
+      repositories.games.saveGame(game, fouls);
     },
   });
   startListening({

@@ -1,6 +1,6 @@
 import type {Settings} from 'domain/settings';
 import {getSyncFailure} from 'services/syncTransport/SyncError';
-import {selectLaunchStatus} from 'store/shared/launchSlice';
+import {selectIsLoaded} from 'store/shared/launchSlice';
 import {selectIsPeerReachable} from 'store/shared/linkSlice';
 import {noticeRaised} from 'store/shared/noticesSlice';
 import {selectSettings, settingsChanged} from 'store/shared/settingsSlice';
@@ -25,7 +25,7 @@ export function selectDeliveryStatus(state: PhoneState): DeliveryStatus {
 }
 
 export function selectSettingsToPush(state: PhoneState): Settings | undefined {
-  return selectLaunchStatus(state) === 'ready' &&
+  return selectIsLoaded(state) &&
     selectIsPeerReachable(state) &&
     selectSettingsDelivery(state).push === 'queued'
     ? selectSettings(state)

@@ -10,9 +10,10 @@ export const launchSlice = createSlice({
   },
   selectors: {
     selectLaunchStatus: state => state.status,
+    selectIsLoaded: state => state.status === 'ready',
   },
 });
 
 export const {launchStarted, launchFailed, launchCompleted} =
   launchSlice.actions;
-export const {selectLaunchStatus} = launchSlice.selectors;
+export const {selectIsLoaded, selectLaunchStatus} = launchSlice.selectors;

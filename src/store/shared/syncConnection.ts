@@ -1,7 +1,7 @@
 import type {SyncTransport} from 'services/syncTransport';
 import type {ReceiveHandler} from 'services/syncTransport/messages';
 import type {Store} from '@reduxjs/toolkit';
-import {selectLaunchStatus} from './launchSlice';
+import {selectIsLoaded, selectLaunchStatus} from './launchSlice';
 import {reachabilityChanged} from './linkSlice';
 import {noticeRaised} from './noticesSlice';
 import {waitForState} from './storeTasks';
@@ -17,7 +17,7 @@ export async function connectSyncTransport(
   syncTransport.onReachabilityChange(isReachable =>
     store.dispatch(reachabilityChanged(isReachable)),
   );
-  await waitForState(store, state => selectLaunchStatus(state) === 'ready');
+  await waitForState(store, selectIsLoaded);
   syncTransport.onReceive({
     ...handler,
     reportNewerFormat: () => store.dispatch(noticeRaised('updateRequired')),

@@ -1,7 +1,7 @@
 import type {Foul} from 'domain/foul';
 import {findEvictableGames} from 'domain/retention';
 import type {Game} from 'domain/game';
-import {selectLaunchStatus} from 'store/shared/launchSlice';
+import {selectIsLoaded} from 'store/shared/launchSlice';
 import {
   foulsLoaded,
   gameRemoved,
@@ -37,7 +37,7 @@ export function deleteGame(gameId: string): WatchThunk<Promise<boolean>> {
 }
 
 export function selectGameToEvict(state: WatchState): Game | undefined {
-  return selectLaunchStatus(state) === 'ready'
+  return selectIsLoaded(state)
     ? findEvictableGames(selectGames(state)).find(
         game => game.id !== selectReviewedGameId(state),
       )

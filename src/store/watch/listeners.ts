@@ -9,10 +9,7 @@ export function addPersistenceListeners(startListening: StartWatchListening) {
     actionCreator: gameUpdated,
     effect({payload: {game, fouls}}, {getState, getOriginalState, extra}) {
       const {repositories, timeSource} = extra;
-      repositories.games.saveGame(game);
-      if (fouls !== undefined) {
-        repositories.games.saveFouls(game.id, fouls);
-      }
+      repositories.games.saveGame(game, fouls);
       const activeGameId = selectActiveGame(getState())?.id;
       if (activeGameId !== selectActiveGame(getOriginalState())?.id) {
         repositories.activeGameId.save(activeGameId ?? null);

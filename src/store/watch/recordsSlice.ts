@@ -18,3 +18,8 @@ export const {gamesLoaded, foulsLoaded, gameUpdated, gameRemoved} =
 export const selectActiveGame = createSelector(selectGames, games =>
   games.find(isInProgress),
 );
+
+export const selectHasActiveGame = createSelector(
+  selectActiveGame,
+  game => game !== undefined,
+);

@@ -2,7 +2,7 @@ import type {Game} from 'domain/game';
 import type {Settings} from 'domain/settings';
 import type {Acknowledgement} from 'services/syncTransport/messages';
 import {getSyncFailure} from 'services/syncTransport/SyncError';
-import {selectLaunchStatus} from 'store/shared/launchSlice';
+import {selectIsLoaded} from 'store/shared/launchSlice';
 import {selectIsPeerReachable} from 'store/shared/linkSlice';
 import {selectSettings, settingsChanged} from 'store/shared/settingsSlice';
 import {loadFouls} from './historyThunks';
@@ -36,7 +36,7 @@ export function requestSync(gameId: string): WatchThunk {
 
 /** A game with a draft foul waits, so that its sync includes that foul. */
 export function selectGameToSync(state: WatchState): Game | undefined {
-  return selectLaunchStatus(state) === 'ready' && selectIsPeerReachable(state)
+  return selectIsLoaded(state) && selectIsPeerReachable(state)
     ? selectGames(state).find(
         game => game.syncState === 'pending' && game.draftFoul === null,
       )

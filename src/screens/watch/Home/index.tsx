@@ -13,7 +13,7 @@ import {formatPeriod, t} from 'i18n';
 import {Launch} from 'screens/watch/Launch';
 import {SaveWarning} from 'screens/watch/SaveWarning';
 import {useWatchSelector} from 'store/watch/hooks';
-import {selectActiveGame} from 'store/watch/recordsSlice';
+import {selectHasActiveGame} from 'store/watch/recordsSlice';
 import {ActiveGameCard} from './ActiveGameCard';
 import {GameSection} from './GameSection';
 import {useStyles} from './styles';
@@ -100,8 +100,6 @@ function HomeList() {
 /** Unmounted behind a game in progress, whose every tap would render the list. */
 export function Home() {
   const isFocused = useIsFocused();
-  const hasGame = useWatchSelector(
-    state => selectActiveGame(state) !== undefined,
-  );
+  const hasGame = useWatchSelector(selectHasActiveGame);
   return hasGame && !isFocused ? null : <HomeList />;
 }

@@ -3,7 +3,7 @@ import {isInProgress} from 'domain/game';
 import {endGame} from 'domain/periods';
 import {RETAINED_GAME_COUNT} from 'domain/retention';
 import {useWatchNavigation} from 'screens/watch/routes';
-import {selectLaunchStatus} from 'store/shared/launchSlice';
+import {selectIsLoaded} from 'store/shared/launchSlice';
 import {changePeriod, undoAction} from 'store/watch/gameThunks';
 import {useWatchDispatch, useWatchSelector} from 'store/watch/hooks';
 import {selectActiveGame, selectGames} from 'store/watch/recordsSlice';
@@ -11,7 +11,7 @@ import {selectActiveGame, selectGames} from 'store/watch/recordsSlice';
 export function useHomeViewModel() {
   const dispatch = useWatchDispatch();
   const navigation = useWatchNavigation();
-  const isLoaded = useWatchSelector(selectLaunchStatus) === 'ready';
+  const isLoaded = useWatchSelector(selectIsLoaded);
   const activeGame = useWatchSelector(selectActiveGame);
   const endedGames = useWatchSelector(selectGames).filter(
     game => !isInProgress(game),

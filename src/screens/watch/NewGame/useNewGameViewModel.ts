@@ -7,14 +7,14 @@ import {useWatchServices} from 'services/ServicesContext';
 import {selectSettings} from 'store/shared/settingsSlice';
 import {startGame} from 'store/watch/gameThunks';
 import {useWatchDispatch, useWatchSelector} from 'store/watch/hooks';
-import {selectActiveGame} from 'store/watch/recordsSlice';
+import {selectHasActiveGame} from 'store/watch/recordsSlice';
 
 export function useNewGameViewModel() {
   const dispatch = useWatchDispatch();
   const navigation = useWatchNavigation();
   const {timeSource} = useWatchServices();
   const settings = useWatchSelector(selectSettings);
-  const hasStarted = useWatchSelector(selectActiveGame) !== undefined;
+  const hasStarted = useWatchSelector(selectHasActiveGame);
   const [defaultTitle] = useState(() =>
     t('watch.setup.defaultTitle', {
       dateTime: formatDate(timeSource.getWallClockMs(), 'defaultTitle'),
