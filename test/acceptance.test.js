@@ -1,4 +1,4 @@
-import {createApps, createAppsInGame, wait} from './support/apps';
+import {createApps, createAppsInGame, advanceTime} from './support/apps';
 import {listFiles} from './support/devices';
 
 test('1. a new game with defaults shows Q1 12:00 with 3 and 3 timeouts', async () => {
@@ -16,9 +16,9 @@ test('2. the game clock shows 11:50 after running for 10 s', async () => {
   const {watch} = await createAppsInGame();
 
   await watch.tapClock();
-  await wait(10_000);
+  await advanceTime(10_000);
   await watch.tapClock();
-  await wait(5_000);
+  await advanceTime(5_000);
 
   expect(watch.getClock()).toBe('11:50');
 });
@@ -29,7 +29,7 @@ test('3. a 25 s play clock taps at 10 s and 5 s and pulses at 0', async () => {
   const startMs = Date.now();
 
   await watch.tap('25 second play clock');
-  await wait(30_000);
+  await advanceTime(30_000);
 
   expect(
     watch.vibrations.map(({pattern, atMs}) => [pattern, atMs - startMs]),
@@ -45,12 +45,12 @@ test('4. tapping 25 replaces a running 40 s play clock', async () => {
   const {watch} = await createAppsInGame();
   await watch.swipeLeft();
   await watch.tap('40 second play clock');
-  await wait(7_000);
+  await advanceTime(7_000);
 
   await watch.tap('25 second play clock');
 
   expect(watch.getText('play-clock')).toBe('25');
-  await wait(60_000);
+  await advanceTime(60_000);
   expect(watch.takePatterns()).toEqual([
     'singleClick',
     'doubleClick',
@@ -84,11 +84,11 @@ test('6. halftime counts down from 20:00, vibrates and offers Start Q3', async (
   watch.takePatterns();
   expect(watch.getText('halftime-clock')).toBe('20:00');
 
-  await wait(20 * 60_000);
+  await advanceTime(20 * 60_000);
 
   expect(watch.getText('halftime-clock')).toBe('00:00');
   expect(watch.takePatterns()).toEqual(['longLong']);
-  await wait(1_000);
+  await advanceTime(1_000);
   await watch.tap('Start Q3');
   expect(watch.getPeriod()).toBe('Q3');
 });
@@ -122,7 +122,7 @@ test('8. a denied microphone shows the message while the clock runs on', async (
       'Microphone access is off. Enable it in Settings to record fouls.',
     ),
   ).toBe(true);
-  await wait(5_000);
+  await advanceTime(5_000);
   await watch.swipeRight();
   await watch.swipeRight();
   expect(watch.getClock()).toBe('11:55');
@@ -191,12 +191,12 @@ test('11. deleting a game removes its audio and lowers the storage used', async 
 test('12. a clock running at 05:00 shows 04:30 after 30 s of force quit', async () => {
   const {watch} = await createAppsInGame();
   await watch.tapClock();
-  await wait(7 * 60_000);
+  await advanceTime(7 * 60_000);
   expect(watch.getClock()).toBe('05:00');
 
   await watch.restart(30_000);
 
   expect(watch.getClock()).toBe('04:30');
-  await wait(1_000);
+  await advanceTime(1_000);
   expect(watch.getClock()).toBe('04:29');
 });

@@ -3,7 +3,7 @@ import {render} from '@testing-library/react-native';
 import {AppRegistry, TurboModuleRegistry} from 'react-native';
 import {FakeProcess} from '../dev/fakes/FakeProcess';
 import {FakeGameSession} from '../dev/fakes/FakeGameSession';
-import {wait} from './support/apps';
+import {advanceTime} from './support/apps';
 import {createDevices} from './support/devices';
 
 jest.mock('react-native-get-random-values', () => ({}));
@@ -62,7 +62,7 @@ test.each([
     await headlessTasks.get(`${name}Sync`)()();
     const Root = components.get(name)();
     const view = render(<Root />);
-    await wait();
+    await advanceTime();
 
     expect(view.getByText(expectedText)).toBeTruthy();
   },

@@ -1,4 +1,4 @@
-import {createAppsInGame, wait} from './support/apps';
+import {createAppsInGame, advanceTime} from './support/apps';
 import {readRecords} from './support/devices';
 
 const DOWN_COUNTS = {quarter: 35, overtime: 5};
@@ -8,16 +8,16 @@ async function playDowns(watch, downCount, foulInterval) {
   await watch.swipeLeft();
   for (let down = 1; down <= downCount; down++) {
     await watch.tap('40 second play clock', 'Start game clock');
-    await wait(12_000);
+    await advanceTime(12_000);
     await watch.tap('Reset');
-    await wait(6_000);
+    await advanceTime(6_000);
     await watch.tap('Stop game clock');
     if (down % foulInterval === 0) {
       await watch.swipeLeft();
       await watch.tap('record-button');
-      await wait(9_000);
+      await advanceTime(9_000);
       await watch.tap('record-button');
-      await wait(1_500);
+      await advanceTime(1_500);
       await watch.swipeLeft();
     }
   }

@@ -6,7 +6,7 @@ export type NativeTimers = Pick<
 /** Receives each asynchronous native call with its keys or path. */
 export type OperationObserver = (name: string, targets: string[]) => void;
 
-function hang(): Promise<never> {
+function createPendingPromise(): Promise<never> {
   return new Promise(() => undefined);
 }
 
@@ -48,7 +48,7 @@ export class FakeProcess {
     await this.hangIfKilled();
     this.onOperation(name, targets);
     try {
-      return await (this.isAlive ? operation() : hang());
+      return await (this.isAlive ? operation() : createPendingPromise());
     } finally {
       await this.hangIfKilled();
     }
@@ -60,6 +60,6 @@ export class FakeProcess {
   }
 
   private hangIfKilled(): Promise<void> {
-    return this.isAlive ? Promise.resolve() : hang();
+    return this.isAlive ? Promise.resolve() : createPendingPromise();
   }
 }

@@ -26,7 +26,11 @@ export function createFakeStorage(
   conditions: DeviceConditions,
   process: FakeProcess,
 ): KeyValueStorage {
-  function read<Result>(name: string, keys: string[], getResult: () => Result) {
+  function runRead<Result>(
+    name: string,
+    keys: string[],
+    getResult: () => Result,
+  ) {
     return process.runOperation(name, keys, () => {
       if (keys.length > MAX_SQLITE_VARIABLE_COUNT) {
         throw new Error('SQLITE_ERROR: too many SQL variables');
@@ -41,9 +45,9 @@ export function createFakeStorage(
   }
 
   return {
-    getAllKeys: () => read('getAllKeys', [], () => [...records.keys()]),
+    getAllKeys: () => runRead('getAllKeys', [], () => [...records.keys()]),
     getMany: keys =>
-      read('getMany', keys, () =>
+      runRead('getMany', keys, () =>
         Object.fromEntries(keys.map(key => [key, records.get(key) ?? null])),
       ),
     setMany: entries =>

@@ -28,16 +28,16 @@ export function createFakePlayer(
       zeroPositionAtMs = Date.now() - startMs;
       const stopSpeaker = speaker(audioBase64, startMs);
       const cancelTimer = process.startTimer(
-        () => finish(true),
+        () => finishPlayback(true),
         durationMs - startMs,
       );
-      function finish(isCompleted: boolean) {
+      function finishPlayback(isCompleted: boolean) {
         stopPlayback = undefined;
         stopSpeaker();
         cancelTimer();
         resolve({positionMs: getPositionMs(), isCompleted});
       }
-      stopPlayback = () => finish(false);
+      stopPlayback = () => finishPlayback(false);
     });
   }
 

@@ -25,7 +25,7 @@ export function createFakeRecorder(
   });
   let stopCapture: (() => void) | undefined;
 
-  function capture(filePath: string, maxDurationMs: number) {
+  function startCapture(filePath: string, maxDurationMs: number) {
     const startedAtMs = Date.now();
     return new Promise<CaptureResult>(resolve => {
       let cancelTimer: (() => void) | undefined;
@@ -63,7 +63,7 @@ export function createFakeRecorder(
             isBusy ? 'microphoneBusy' : 'permissionDenied',
           );
         }
-        result = capture(filePath, maxDurationMs);
+        result = startCapture(filePath, maxDurationMs);
       }),
     stop: () => stopCapture?.(),
     waitForResult: () =>

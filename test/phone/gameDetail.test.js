@@ -1,6 +1,6 @@
 import {buildSampleGame} from '../../dev/sampleData/buildGame';
 import {storePhoneGame} from '../../dev/sampleData/storeGame';
-import {createApps, perform, wait} from '../support/apps';
+import {createApps, performAction, advanceTime} from '../support/apps';
 import {killBefore, listFiles, readRecords, START_MS} from '../support/devices';
 
 const NOTE_LABEL = 'Note for Q2 07:41';
@@ -41,9 +41,9 @@ describe('playback', () => {
     const phone = await createPhoneOnDetail();
 
     await phone.tap('Play Q2 07:41');
-    await wait(7_000);
+    await advanceTime(7_000);
     expect(phone.hasText('0:07 / 0:18')).toBe(true);
-    await wait(12_000);
+    await advanceTime(12_000);
 
     expect(phone.hasText('0:00 / 0:18')).toBe(true);
   });
@@ -55,10 +55,10 @@ describe('playback', () => {
       'Position in Q2 07:41',
     ).props;
 
-    await perform(() =>
+    await performAction(() =>
       onRNCSliderSlidingComplete({nativeEvent: {value: 12_000}}),
     );
-    await wait(1_000);
+    await advanceTime(1_000);
 
     expect(phone.hasText('0:13 / 0:18')).toBe(true);
   });
@@ -74,7 +74,7 @@ describe('playback', () => {
     ];
     const propsBefore = labels.map(label => phone.getControl(label).props);
 
-    await wait(1_000);
+    await advanceTime(1_000);
 
     const hasRendered = labels.map(
       (label, index) => phone.getControl(label).props !== propsBefore[index],
@@ -126,7 +126,7 @@ describe('note', () => {
     expect(phone.hasText(/^Changes aren’t saved yet/)).toBe(true);
 
     phone.device.conditions.recordWrites = 'ok';
-    await wait(5_000);
+    await advanceTime(5_000);
     await restartOnDetail(phone);
 
     expect(getNote(phone)).toBe('Holding');
@@ -134,7 +134,7 @@ describe('note', () => {
 });
 
 describe('rename', () => {
-  async function rename(phone, title) {
+  async function renameGame(phone, title) {
     await phone.tap('Rename game');
     await phone.type('Title', title);
     await phone.tap('Save');
@@ -143,7 +143,7 @@ describe('rename', () => {
   test('the trimmed title appears in the list', async () => {
     const phone = await createPhoneOnDetail();
 
-    await rename(phone, '  Central at North  ');
+    await renameGame(phone, '  Central at North  ');
     await phone.tap('Back');
 
     expect(phone.hasControl(/^Central at North, Friday/)).toBe(true);
@@ -152,7 +152,7 @@ describe('rename', () => {
   test('a blank title is refused with a reason', async () => {
     const phone = await createPhoneOnDetail();
 
-    await rename(phone, '   ');
+    await renameGame(phone, '   ');
 
     expect(phone.hasText('Enter a title for this game.')).toBe(true);
     expect(readRecords(phone.device, 'game/')[0].title).toBe('Sample game');

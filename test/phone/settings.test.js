@@ -1,4 +1,4 @@
-import {createApps, wait} from '../support/apps';
+import {createApps, advanceTime} from '../support/apps';
 
 async function createAppsOnSettings() {
   const apps = createApps();
@@ -37,11 +37,11 @@ test('alert seconds and strength apply to a running play clock', async () => {
   await watch.swipeLeft();
   await watch.tap('25 second play clock');
   const startMs = Date.now();
-  await wait(8_000);
+  await advanceTime(8_000);
   watch.takePatterns();
 
   await phone.tap('20 s', '10 s', '3 s', 'Light');
-  await wait(20_000);
+  await advanceTime(20_000);
 
   expect(watch.vibrations).toEqual([
     {pattern: 'gentleTap', strength: 'light', atMs: startMs + 20_000},
@@ -69,7 +69,7 @@ test('a refused push can be retried', async () => {
   const {phone, setLinkMode} = await createAppsOnSettings();
   await setLinkMode('refuse');
   await phone.tap('Light');
-  await wait(5_000);
+  await advanceTime(5_000);
   expect(phone.hasText('Not sent')).toBe(true);
 
   await setLinkMode('ok');

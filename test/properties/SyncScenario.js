@@ -25,8 +25,9 @@ import {
 /** The first needs two chunks. */
 const AUDIO_BYTE_COUNTS = [66_000, 900, 1_000, 1_100, 1_200];
 
-const hang = () => new Promise(() => {});
-const delay = delayMs => new Promise(resolve => setTimeout(resolve, delayMs));
+const createPendingPromise = () => new Promise(() => {});
+const waitForDelay = delayMs =>
+  new Promise(resolve => setTimeout(resolve, delayMs));
 
 function corruptText(text, position) {
   const index = position % (text.length - 2);
@@ -39,14 +40,15 @@ function corruptText(text, position) {
 
 export const MESSAGE_FAULTS = {
   none: (frame, deliver) => deliver(frame),
-  dropRequest: hang,
-  dropReply: (frame, deliver) => deliver(frame).then(hang),
+  dropRequest: createPendingPromise,
+  dropReply: (frame, deliver) => deliver(frame).then(createPendingPromise),
   duplicate: (frame, deliver) => deliver(frame).then(() => deliver(frame)),
   duplicateLater(frame, deliver, amount) {
-    delay(amount).then(() => deliver(frame));
+    waitForDelay(amount).then(() => deliver(frame));
     return deliver(frame);
   },
-  delay: (frame, deliver, amount) => delay(amount).then(() => deliver(frame)),
+  delay: (frame, deliver, amount) =>
+    waitForDelay(amount).then(() => deliver(frame)),
   corruptHeader: (frame, deliver, amount) =>
     deliver({...frame, header: corruptText(frame.header, amount)}),
   corruptBody: (frame, deliver, amount) =>

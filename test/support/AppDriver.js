@@ -5,16 +5,16 @@ import {advanceTimers, launchStore} from './devices';
 import {createTouchEvent, touchDown, touchUp} from './touchEvents';
 
 /** Advances time with the rendered apps running. */
-export function wait(durationMs = 0) {
+export function advanceTime(durationMs = 0) {
   return act(() => advanceTimers(durationMs));
 }
 
 /** Runs `action`, then the promise chains and renders that follow from it. */
-export async function perform(action) {
+export async function performAction(action) {
   await act(async () => {
     action();
   });
-  await wait();
+  await advanceTime();
 }
 
 export function getTextContent(node) {
@@ -40,7 +40,7 @@ export class AppDriver {
         <App services={this.services} store={this.store} />
       </Profiler>,
     );
-    await wait();
+    await advanceTime();
   }
 
   kill() {
@@ -50,7 +50,7 @@ export class AppDriver {
 
   async restart(downtimeMs = 0) {
     this.kill();
-    await wait(downtimeMs);
+    await advanceTime(downtimeMs);
     await this.launch();
   }
 
@@ -84,7 +84,7 @@ export class AppDriver {
   async tap(...targets) {
     for (const target of targets) {
       const control = this.getControl(target);
-      await perform(() => touchDown(control) && touchUp(control));
+      await performAction(() => touchDown(control) && touchUp(control));
     }
   }
 
@@ -92,29 +92,31 @@ export class AppDriver {
   async tapWithDelay(target, delayMs, pressDurationMs) {
     const control = this.getControl(target);
     const touchEvent = createTouchEvent();
-    await wait(delayMs);
-    await perform(() => touchDown(control, touchEvent));
-    await wait(pressDurationMs);
-    await perform(() => touchUp(control));
+    await advanceTime(delayMs);
+    await performAction(() => touchDown(control, touchEvent));
+    await advanceTime(pressDurationMs);
+    await performAction(() => touchUp(control));
   }
 
   async hold(target, durationMs) {
     const control = this.getControl(target);
-    await perform(() => touchDown(control));
+    await performAction(() => touchDown(control));
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 20) {
-      await wait(20);
+      await advanceTime(20);
     }
-    await perform(() => touchUp(control));
+    await performAction(() => touchUp(control));
   }
 
   type(label, text) {
-    return perform(() => this.getControl(label).props.onChangeText(text));
+    return performAction(() => this.getControl(label).props.onChangeText(text));
   }
 
   returnToForeground() {
     const listeners = AppState.addEventListener.mock.calls.map(
       ([, listener]) => listener,
     );
-    return perform(() => listeners.forEach(listener => listener('active')));
+    return performAction(() =>
+      listeners.forEach(listener => listener('active')),
+    );
   }
 }

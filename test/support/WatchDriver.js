@@ -1,5 +1,5 @@
 import {WatchApp} from 'app/WatchApp';
-import {AppDriver, perform, wait} from './AppDriver';
+import {AppDriver, performAction, advanceTime} from './AppDriver';
 import {dragFrom} from './touchEvents';
 
 const WINDOW = {width: 192, height: 192, scale: 2, fontScale: 1};
@@ -24,8 +24,8 @@ export class WatchDriver extends AppDriver {
 
   async swipeFrom(element, distance) {
     let release;
-    await perform(() => (release = dragFrom(element, distance)));
-    await perform(release);
+    await performAction(() => (release = dragFrom(element, distance)));
+    await performAction(release);
   }
 
   swipeLeft(target) {
@@ -37,7 +37,7 @@ export class WatchDriver extends AppDriver {
   }
 
   setDimmed(isDimmed) {
-    return perform(() => this.device.session.emitAmbientUpdate(isDimmed));
+    return performAction(() => this.device.session.emitAmbientUpdate(isDimmed));
   }
 
   startGame() {
@@ -64,7 +64,7 @@ export class WatchDriver extends AppDriver {
 
   async runClock(durationMs) {
     await this.tapClock();
-    await wait(durationMs);
+    await advanceTime(durationMs);
     await this.tapClock();
   }
 
@@ -90,9 +90,9 @@ export class WatchDriver extends AppDriver {
 
   async recordFoul(durationMs) {
     await this.startRecording();
-    await wait(durationMs);
+    await advanceTime(durationMs);
     await this.tap('record-button');
-    await wait(1_500);
+    await advanceTime(1_500);
   }
 
   /** From the game clock. */

@@ -1,10 +1,10 @@
 import {PhoneApp} from 'app/PhoneApp';
-import {AppDriver, perform, wait} from './AppDriver';
+import {AppDriver, performAction, advanceTime} from './AppDriver';
 import {createDevices} from './devices';
 import {installSuspendableTimers} from './javaScriptTimers';
 import {WatchDriver} from './WatchDriver';
 
-export {perform, wait};
+export {performAction, advanceTime};
 
 const PHONE_WINDOW = {width: 360, height: 780, scale: 3, fontScale: 1};
 
@@ -17,12 +17,12 @@ export function createApps() {
     timers,
     watch: new WatchDriver(watch, vibrations),
     phone: new AppDriver(phone, PhoneApp, PHONE_WINDOW),
-    setLinkMode: mode => perform(() => link.setMode(mode)),
+    setLinkMode: mode => performAction(() => link.setMode(mode)),
     async suspendJavaScript(durationMs) {
       timers.isSuspended = true;
-      await wait(durationMs);
+      await advanceTime(durationMs);
     },
-    resumeJavaScript: () => perform(timers.resume),
+    resumeJavaScript: () => performAction(timers.resume),
   };
 }
 

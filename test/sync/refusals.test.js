@@ -5,7 +5,7 @@ import {
 } from 'services/syncTransport/encoding';
 import {buildSampleGame} from '../../dev/sampleData/buildGame';
 import {storePhoneGame, storeWatchGame} from '../../dev/sampleData/storeGame';
-import {createApps, perform, wait} from '../support/apps';
+import {createApps, performAction, advanceTime} from '../support/apps';
 import {readRecords, START_MS} from '../support/devices';
 
 const SAMPLE = buildSampleGame(START_MS, 1);
@@ -106,7 +106,7 @@ test.each([
     };
     let reply;
 
-    await perform(() =>
+    await performAction(() =>
       link.deliver('phone', frame).then(text => (reply = parseReply(text))),
     );
 
@@ -119,10 +119,10 @@ test('an earlier revision does not replace a later one', async () => {
   const {phone, link} = createApps();
   await phone.launch();
 
-  await perform(() =>
+  await performAction(() =>
     link.deliver('phone', createGameFrame({...GAME, revision: 8})),
   );
-  await perform(() =>
+  await performAction(() =>
     link.deliver('phone', createGameFrame({...GAME, revision: 7, quarter: 2})),
   );
 
@@ -158,7 +158,7 @@ test('a game at the limit of 1,000 fouls syncs in chunks', async () => {
 
   await phone.launch();
   await watch.launch();
-  await wait();
+  await advanceTime();
 
   expect(phone.hasControl(/1000 fouls, Synced$/)).toBe(true);
 });

@@ -2,7 +2,7 @@ import {runSyncTask} from 'store/shared/syncConnection';
 import {selectGameToSync} from 'store/watch/syncThunks';
 import {buildSampleGame} from '../../dev/sampleData/buildGame';
 import {storeWatchGame} from '../../dev/sampleData/storeGame';
-import {createApps, createAppsInGame, wait} from '../support/apps';
+import {createApps, createAppsInGame, advanceTime} from '../support/apps';
 import {
   launchStore,
   listFiles,
@@ -39,9 +39,9 @@ describe('failures', () => {
   test('three refusals with backoff fail the game, and Retry syncs it', async () => {
     const {watch, setLinkMode} = await createAppsOnReview('refuse');
     await watch.tap('Sync to phone');
-    await wait(3_999);
+    await advanceTime(3_999);
     expect(watch.hasText('Syncing')).toBe(true);
-    await wait(1);
+    await advanceTime(1);
     expect(watch.hasText('Failed')).toBe(true);
 
     await setLinkMode('ok');
@@ -54,9 +54,9 @@ describe('failures', () => {
     const {watch} = await createAppsOnReview('slow');
 
     await watch.tap('Sync to phone');
-    await wait(3 * 30_000 + 3_999);
+    await advanceTime(3 * 30_000 + 3_999);
     expect(getSyncState(watch)).toBe('pending');
-    await wait(1);
+    await advanceTime(1);
 
     expect(getSyncState(watch)).toBe('failed');
   });
@@ -69,7 +69,7 @@ describe('failures', () => {
     });
 
     await watch.tap('Sync to phone');
-    await wait(60_000);
+    await advanceTime(60_000);
 
     expect(watch.getTexts(/^(Pending|Phone not nearby)$/)).toEqual([
       'Pending',
@@ -84,7 +84,7 @@ describe('failures', () => {
       Object.assign(phone.device.conditions, conditions);
 
       await watch.tap('Sync to phone');
-      await wait(5_000);
+      await advanceTime(5_000);
 
       expect(watch.getTexts(/^(Failed|Check phone storage)$/)).toEqual([
         'Failed',
@@ -98,7 +98,7 @@ describe('failures', () => {
     interceptRequest(apps.link, 2, dropReply);
 
     await apps.watch.tap('Sync to phone');
-    await wait(31_000);
+    await advanceTime(31_000);
 
     expect(readRecords(apps.phone.device, 'game/')).toMatchObject([
       {foulCount: 3, syncState: 'synced'},
@@ -136,7 +136,7 @@ test('a game deleted on the phone in mid-sync arrives whole', async () => {
   await apps.watch.tap('Sync to phone');
 
   await apps.phone.tap(/^Sample game/, 'Delete game', 'Delete');
-  await wait(31_000);
+  await advanceTime(31_000);
 
   expect(getSyncState(apps.watch)).toBe('synced');
   expectIdenticalAudio(apps);
@@ -193,7 +193,7 @@ describe('a game in progress', () => {
   test('a game that ends during a recording syncs with that foul', async () => {
     const {watch, phone} = await createAppsInGame({launchesPhone: true});
     await watch.startRecording();
-    await wait(4_000);
+    await advanceTime(4_000);
     await watch.swipeRight();
     await watch.swipeRight();
 
@@ -232,7 +232,7 @@ describe('retention', () => {
       await apps.watch.recordFoul(1_000);
       await apps.watch.finishGame();
       await apps.watch.swipeRight();
-      await wait(3_600_000);
+      await advanceTime(3_600_000);
     }
     return apps;
   }
@@ -272,11 +272,11 @@ test('the headless task syncs a pending game with both apps closed', async () =>
   const {store, services} = launchStore(watch.device);
   const onTaskEnd = jest.fn();
   runSyncTask(store, services.syncTransport, selectGameToSync).then(onTaskEnd);
-  await wait(2_000);
+  await advanceTime(2_000);
   expect(onTaskEnd).not.toHaveBeenCalled();
 
   launchStore(phone.device);
-  await wait();
+  await advanceTime();
 
   expect(onTaskEnd).toHaveBeenCalled();
   expectIdenticalAudio({watch, phone});

@@ -1,4 +1,4 @@
-import {createAppsInGame, perform, wait} from '../support/apps';
+import {createAppsInGame, performAction, advanceTime} from '../support/apps';
 
 async function createWatchAt(remainingMs) {
   const {watch} = await createAppsInGame();
@@ -25,9 +25,9 @@ describe('display', () => {
     const watch = await createWatchAt(700_437);
     await watch.tapClock();
 
-    await wait(436);
+    await advanceTime(436);
     expect(watch.getClock()).toBe('11:41');
-    await wait(1);
+    await advanceTime(1);
     expect(watch.getClock()).toBe('11:40');
   });
 });
@@ -44,7 +44,7 @@ describe('at 00:00', () => {
   async function createExpiredWatch() {
     const watch = await createWatchAt(2_000);
     await watch.tapClock();
-    await wait(10_000);
+    await advanceTime(10_000);
     return watch;
   }
 
@@ -78,7 +78,7 @@ describe('at 00:00', () => {
     await watch.openEditor();
 
     await watch.tap('Add 1 second', 'Add 1 second', 'Done');
-    await wait(5_000);
+    await advanceTime(5_000);
 
     expect(watch.getClock()).toBe('00:02.0');
   });
@@ -89,7 +89,7 @@ describe('editor', () => {
     const {watch} = await createAppsInGame();
 
     await watch.openEditor();
-    await wait(3_000);
+    await advanceTime(3_000);
     await watch.tap('Done');
 
     expect(watch.getClock()).toBe('12:00');
@@ -109,7 +109,7 @@ describe('editor', () => {
     await watch.openEditor();
 
     await watch.hold('Subtract 10 seconds', 1_000);
-    await wait(2_000);
+    await advanceTime(2_000);
 
     expect(watch.hasText('11:10')).toBe(true);
   });
@@ -130,7 +130,7 @@ describe('editor', () => {
     await watch.openEditor();
 
     await watch.tap('Subtract 10 seconds', 'Done');
-    await wait(4_500);
+    await advanceTime(4_500);
 
     expect(watch.getClock()).toBe('11:45');
   });
@@ -149,7 +149,7 @@ describe('editor', () => {
     const {watch} = await createAppsInGame();
     const {onAccessibilityAction} = watch.getControl('Start game clock').props;
 
-    await perform(() =>
+    await performAction(() =>
       onAccessibilityAction({nativeEvent: {actionName: 'longpress'}}),
     );
 
@@ -161,7 +161,7 @@ describe('rendering', () => {
   async function countCommits(watch, durationMs) {
     watch.commitCount = 0;
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 50) {
-      await wait(50);
+      await advanceTime(50);
     }
     return watch.commitCount;
   }
@@ -169,7 +169,7 @@ describe('rendering', () => {
   test('a running clock commits once a second above 1:00', async () => {
     const {watch} = await createAppsInGame();
     await watch.tapClock();
-    await wait(1_000);
+    await advanceTime(1_000);
 
     expect(await countCommits(watch, 60_000)).toBe(60);
   });
@@ -177,7 +177,7 @@ describe('rendering', () => {
   test('a running clock commits 10 times a second below 1:00', async () => {
     const watch = await createWatchAt(50_000);
     await watch.tapClock();
-    await wait(1_000);
+    await advanceTime(1_000);
 
     expect(await countCommits(watch, 5_000)).toBe(50);
   });
@@ -185,7 +185,7 @@ describe('rendering', () => {
   test('a stopped clock runs no timer and commits nothing', async () => {
     const {watch, timers} = await createAppsInGame();
     await watch.runClock(3_000);
-    await wait(1_000);
+    await advanceTime(1_000);
     timers.callbackCount = 0;
 
     expect(await countCommits(watch, 10_000)).toBe(0);

@@ -1,6 +1,11 @@
 import {buildSampleGame} from '../../dev/sampleData/buildGame';
 import {storeWatchGame} from '../../dev/sampleData/storeGame';
-import {createApps, createAppsInGame, perform, wait} from '../support/apps';
+import {
+  createApps,
+  createAppsInGame,
+  performAction,
+  advanceTime,
+} from '../support/apps';
 import {readRecords, START_MS} from '../support/devices';
 
 async function createWatchOnNewGame() {
@@ -83,7 +88,7 @@ describe('new game', () => {
     const watch = await createWatchOnNewGame();
     const {onClick} = watch.getControl('Start').props;
 
-    await perform(() => [
+    await performAction(() => [
       onClick({nativeEvent: {}}),
       onClick({nativeEvent: {}}),
     ]);
@@ -98,7 +103,7 @@ describe('with a game in progress', () => {
     await watch.tapClock();
 
     await watch.swipeRight();
-    await wait(15_000);
+    await advanceTime(15_000);
 
     expect(watch.getTexts(/^(Q1 · Running|11:45)$/)).toEqual([
       'Q1 · Running',

@@ -1,4 +1,4 @@
-import {createAppsInGame, wait} from '../support/apps';
+import {createAppsInGame, advanceTime} from '../support/apps';
 
 async function createWatchInQuarter(quarter) {
   const {watch} = await createAppsInGame();
@@ -17,10 +17,10 @@ async function createWatchInHalftime() {
 test('Quarter starts the next period stopped at its full length', async () => {
   const {watch} = await createAppsInGame();
   await watch.tapClock();
-  await wait(30_000);
+  await advanceTime(30_000);
 
   await watch.tap('quarter-button');
-  await wait(5_000);
+  await advanceTime(5_000);
 
   expect([watch.getPeriod(), watch.getClock()]).toEqual(['Q2', '12:00']);
   expect(watch.takePatterns()).toEqual(['singleClick', 'longShort']);
@@ -88,7 +88,7 @@ test('ending the game opens its review with a sync queued', async () => {
 describe('halftime', () => {
   test('the countdown moves by a minute per tap', async () => {
     const watch = await createWatchInHalftime();
-    await wait(28_000);
+    await advanceTime(28_000);
 
     await watch.tap('Subtract 1 minute', 'Subtract 1 minute', 'Add 1 minute');
 
@@ -113,7 +113,7 @@ describe('halftime', () => {
 
   test('Start Q3 ignores a tap for 1 s after it replaces the buttons', async () => {
     const watch = await createWatchInHalftime();
-    await wait(20 * 60_000 + 999);
+    await advanceTime(20 * 60_000 + 999);
 
     await watch.tap('Start Q3');
 
@@ -148,18 +148,18 @@ describe('undo', () => {
     const {watch} = await createAppsInGame();
     await watch.tap('timeout-home');
 
-    await wait(9_999);
+    await advanceTime(9_999);
     expect(watch.hasControl('Undo TO H')).toBe(true);
-    await wait(1);
+    await advanceTime(1);
     expect(watch.hasControl('Undo TO H')).toBe(false);
   });
 
   test('a clock that was running has run on after Quarter is undone', async () => {
     const {watch} = await createAppsInGame();
     await watch.tapClock();
-    await wait(20_000);
+    await advanceTime(20_000);
     await watch.tap('quarter-button');
-    await wait(5_000);
+    await advanceTime(5_000);
 
     await watch.tap('Undo Quarter');
 
@@ -200,9 +200,9 @@ describe('undo', () => {
 
   test('undoing Skip restores the original halftime deadline', async () => {
     const watch = await createWatchInHalftime();
-    await wait(60_000);
+    await advanceTime(60_000);
     await watch.tap('Skip');
-    await wait(4_000);
+    await advanceTime(4_000);
 
     await watch.tap('Undo Skip');
 

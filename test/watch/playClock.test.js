@@ -1,4 +1,4 @@
-import {createAppsInGame, wait} from '../support/apps';
+import {createAppsInGame, advanceTime} from '../support/apps';
 
 async function createAppsOnPlayClock() {
   const apps = await createAppsInGame();
@@ -23,7 +23,7 @@ test('a whole down takes one tap per event, each confirmed by feel', async () =>
     'Stop game clock',
   ]) {
     await watch.tap(label);
-    await wait(6_000);
+    await advanceTime(6_000);
   }
 
   expect(watch.takePatterns()).toEqual([
@@ -39,9 +39,9 @@ test('the play clock shows whole seconds, rounded up, and Delay at 0', async () 
   const {watch} = await createAppsOnPlayClock();
   await watch.tap('25 second play clock');
 
-  await wait(24_999);
+  await advanceTime(24_999);
   expect(watch.getText('play-clock')).toBe('1');
-  await wait(1);
+  await advanceTime(1);
 
   expect(watch.getText('play-clock')).toBe('0');
   expect(watch.hasText('Delay')).toBe(true);
@@ -52,7 +52,7 @@ test('the game clock page shows a running play clock', async () => {
   await watch.tap('40 second play clock');
 
   await watch.swipeRight();
-  await wait(17_000);
+  await advanceTime(17_000);
 
   expect(watch.hasText('Play 23')).toBe(true);
 });
@@ -80,7 +80,7 @@ test.each([
     watch.takePatterns();
 
     await watch.tap(testId);
-    await wait(70_000);
+    await advanceTime(70_000);
 
     expect(watch.getClock()).toBe('12:00');
     expect(watch.takePatterns()).toEqual([expectedPattern]);
@@ -100,7 +100,7 @@ test('a refused timeout changes neither clock', async () => {
   await watch.swipeRight();
 
   await watch.tap('timeout-home');
-  await wait(3_000);
+  await advanceTime(3_000);
 
   expect(watch.getClock()).toBe('11:57');
   expect(watch.hasText('Play 37')).toBe(true);
@@ -116,11 +116,11 @@ test.each([
       await createAppsOnPlayClock();
     const startMs = Date.now();
     await watch.tap('40 second play clock');
-    await wait(29_000);
+    await advanceTime(29_000);
 
     await suspendJavaScript(suspendedMs);
     await resumeJavaScript();
-    await wait(15_000);
+    await advanceTime(15_000);
 
     expect(getTimeline(watch, startMs)).toEqual([
       '0 singleClick',
@@ -148,11 +148,11 @@ test('two expiries at one deadline play whole, back to back', async () => {
   const {watch} = await createAppsOnPlayClock();
   await watch.runClock(695_000);
   await watch.tap('Start game clock', '25 second play clock');
-  await wait(24_000);
+  await advanceTime(24_000);
   watch.takePatterns();
   const startMs = Date.now();
 
-  await wait(10_000);
+  await advanceTime(10_000);
 
   expect(getTimeline(watch, startMs)).toEqual([
     '1000 triplePulse',
@@ -163,7 +163,7 @@ test('two expiries at one deadline play whole, back to back', async () => {
 test('a click does not cut off an expiry pattern', async () => {
   const {watch} = await createAppsOnPlayClock();
   await watch.tap('25 second play clock');
-  await wait(25_100);
+  await advanceTime(25_100);
 
   await watch.tap('40 second play clock');
 
@@ -188,7 +188,7 @@ test('a restored clock still alerts at its deadline', async () => {
   await watch.tapClock();
 
   await watch.restart(11 * 60_000);
-  await wait(2 * 60_000);
+  await advanceTime(2 * 60_000);
 
   expect(getTimeline(watch, startMs)).toEqual([
     '0 singleClick',
@@ -204,7 +204,7 @@ test('ending the game cancels its alerts', async () => {
   await watch.tap('End game', 'End game');
   watch.takePatterns();
 
-  await wait(13 * 60_000);
+  await advanceTime(13 * 60_000);
 
   expect(watch.takePatterns()).toEqual([]);
 });

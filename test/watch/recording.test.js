@@ -1,5 +1,5 @@
 import {act} from '@testing-library/react-native';
-import {createAppsInGame, perform, wait} from '../support/apps';
+import {createAppsInGame, performAction, advanceTime} from '../support/apps';
 import {killBefore, listFiles, readRecords} from '../support/devices';
 
 const FIRST_FOUL = 'Q1 12:00 · 0:05';
@@ -32,7 +32,7 @@ test('the permission is asked at the first mic tap, not before', async () => {
 test('a foul keeps the game clock from the start of its recording', async () => {
   const {watch} = await createAppsInGame();
   await watch.tapClock();
-  await wait(30_000);
+  await advanceTime(30_000);
 
   await watch.recordFoul(10_000);
 
@@ -50,11 +50,11 @@ test('the start and the save are confirmed by feel', async () => {
 test('Saved is shown and then the game clock returns', async () => {
   const {watch} = await createAppsInGame();
   await watch.startRecording();
-  await wait(3_000);
+  await advanceTime(3_000);
 
   await watch.tap('record-button');
   expect(watch.hasText('Saved')).toBe(true);
-  await wait(1_500);
+  await advanceTime(1_500);
 
   expect(watch.getClock()).toBe('12:00');
 });
@@ -64,8 +64,8 @@ test('a save on another page changes no page', async () => {
   await watch.startRecording();
   await watch.swipeRight();
 
-  await wait(60_000);
-  await wait(1_500);
+  await advanceTime(60_000);
+  await advanceTime(1_500);
 
   expect(watch.hasText('Play clock')).toBe(true);
 });
@@ -75,10 +75,10 @@ test('the mic opens ready to record right after a save on another page', async (
   await watch.startRecording();
   await watch.swipeRight();
   await watch.swipeRight();
-  await wait(60_000);
+  await advanceTime(60_000);
 
   await watch.tap('mic-button');
-  await wait(2_000);
+  await advanceTime(2_000);
 
   expect(watch.hasText('Tap to record')).toBe(true);
 });
@@ -91,7 +91,7 @@ test('a recording continues through a period change and shows in halftime', asyn
 
   await watch.tap('quarter-button', 'quarter-button');
   expect(watch.hasText('Recording')).toBe(true);
-  await wait(7_000);
+  await advanceTime(7_000);
   await watch.swipeLeft();
   await watch.tap('record-button');
 
@@ -101,7 +101,7 @@ test('a recording continues through a period change and shows in halftime', asyn
 test('ending the game saves the recording', async () => {
   const {watch} = await createAppsInGame();
   await watch.startRecording();
-  await wait(6_000);
+  await advanceTime(6_000);
   await watch.swipeRight();
   await watch.swipeRight();
 
@@ -195,8 +195,8 @@ describe('an interrupted recording', () => {
       watch.getControl('record-button').props.onClick({nativeEvent: {}});
 
     act(click);
-    await perform(click);
-    await wait(61_000);
+    await performAction(click);
+    await advanceTime(61_000);
 
     expect(await getStoredFoulLabels(watch)).toEqual([FIRST_FOUL]);
   });
@@ -204,10 +204,10 @@ describe('an interrupted recording', () => {
   test('a disk that fills keeps the audio captured so far', async () => {
     const {watch} = await createAppsWithFoul();
     await watch.startRecording();
-    await wait(8_000);
+    await advanceTime(8_000);
 
     watch.device.conditions.freeByteCount = 0;
-    await wait(5_000);
+    await advanceTime(5_000);
 
     expect(watch.hasText(/^Recording stopped early/)).toBe(true);
     expect(await getStoredFoulLabels(watch)).toEqual([
@@ -219,16 +219,16 @@ describe('an interrupted recording', () => {
   test('a kill 10 s into a recording leaves a foul that plays for 10 s', async () => {
     const {watch} = await createAppsWithFoul();
     await watch.startRecording();
-    await wait(10_000);
+    await advanceTime(10_000);
 
     expect(await getStoredFoulLabels(watch)).toEqual([
       FIRST_FOUL,
       'Q1 12:00 · 0:10',
     ]);
     await watch.tap('Play Q1 12:00 · 0:10');
-    await wait(9_900);
+    await advanceTime(9_900);
     expect(watch.hasControl(/^Pause/)).toBe(true);
-    await wait(100);
+    await advanceTime(100);
     expect(watch.hasControl(/^Pause/)).toBe(false);
   });
 

@@ -1,6 +1,6 @@
 import {buildSampleGame} from '../../dev/sampleData/buildGame';
 import {storeWatchGame} from '../../dev/sampleData/storeGame';
-import {createApps, createAppsInGame, wait} from '../support/apps';
+import {createApps, createAppsInGame, advanceTime} from '../support/apps';
 import {readRecords, recordOperations, START_MS} from '../support/devices';
 
 const HOUR_MS = 3_600_000;
@@ -9,13 +9,13 @@ const UNREADABLE_NOTICE = /^Some saved data couldn’t be read/;
 async function createRunningWatch() {
   const {watch} = await createAppsInGame();
   await watch.tapClock();
-  await wait(10_000);
+  await advanceTime(10_000);
   return watch;
 }
 
-async function reboot(watch, downtimeMs) {
+async function rebootWatch(watch, downtimeMs) {
   watch.kill();
-  await wait(downtimeMs);
+  await advanceTime(downtimeMs);
   watch.device.clock.reboot();
   await watch.launch();
 }
@@ -36,7 +36,7 @@ describe('time', () => {
   test('the clock runs through a reboot', async () => {
     const watch = await createRunningWatch();
 
-    await reboot(watch, 50_000);
+    await rebootWatch(watch, 50_000);
 
     expect(watch.getClock()).toBe('11:00');
   });
@@ -47,7 +47,7 @@ describe('time', () => {
     await watch.tapClock();
     await watch.tapClock();
 
-    await reboot(watch, 50_000);
+    await rebootWatch(watch, 50_000);
 
     expect(watch.getClock()).toBe('11:00');
   });
@@ -58,8 +58,8 @@ describe('time', () => {
     await watch.tapClock();
     watch.device.clock.moveWallClock(-HOUR_MS);
 
-    await reboot(watch, 50_000);
-    await wait(1_000);
+    await rebootWatch(watch, 50_000);
+    await advanceTime(1_000);
 
     expect(watch.getClock()).toBe('11:49');
   });
@@ -103,7 +103,7 @@ describe('writes', () => {
     watch.device.conditions.recordWrites = 'failing';
 
     await watch.tapClock();
-    await wait(8_000);
+    await advanceTime(8_000);
 
     expect(watch.hasText('Not saved')).toBe(true);
     expect(watch.getClock()).toBe('11:52');
@@ -115,7 +115,7 @@ describe('writes', () => {
     await watch.tap('timeout-home');
 
     watch.device.conditions.recordWrites = 'ok';
-    await wait(5_000);
+    await advanceTime(5_000);
 
     expect(watch.hasText('Not saved')).toBe(false);
     await watch.restart();

@@ -1,6 +1,6 @@
 import {buildSampleGame} from '../../dev/sampleData/buildGame';
 import {storeWatchGame} from '../../dev/sampleData/storeGame';
-import {createApps, createAppsInGame, wait} from '../support/apps';
+import {createApps, createAppsInGame, advanceTime} from '../support/apps';
 import {killBefore, listFiles, START_MS} from '../support/devices';
 
 const FIRST_FOUL = 'Q2 07:41 · 0:18';
@@ -37,7 +37,7 @@ test('one foul plays at a time', async () => {
 test('a paused foul resumes from its position', async () => {
   const {watch, playbackStartsMs} = await createWatchOnReview();
   await watch.tap(`Play ${FIRST_FOUL}`);
-  await wait(7_000);
+  await advanceTime(7_000);
 
   await watch.tap(`Pause ${FIRST_FOUL}`, `Play ${FIRST_FOUL}`);
 

@@ -1,4 +1,4 @@
-import {createApps, createAppsInGame, wait} from '../support/apps';
+import {createApps, createAppsInGame, advanceTime} from '../support/apps';
 
 const SESSION_NOTICE = /^Alerts may not reach you/;
 
@@ -89,11 +89,11 @@ describe('dimmed', () => {
   test('a running clock shows a bound that each ambient update lowers', async () => {
     const {watch} = await createAppsInGame();
     await watch.tapClock();
-    await wait(259_000);
+    await advanceTime(259_000);
     await watch.setDimmed(true);
     expect(watch.hasText('8 min')).toBe(true);
 
-    await wait(60_000);
+    await advanceTime(60_000);
     await watch.setDimmed(true);
 
     expect(watch.hasText('7 min')).toBe(true);
@@ -103,10 +103,10 @@ describe('dimmed', () => {
     const {watch, timers} = await createAppsInGame();
     await watch.tapClock();
     await watch.setDimmed(true);
-    await wait(1_000);
+    await advanceTime(1_000);
     timers.callbackCount = 0;
 
-    await wait(13 * 60_000);
+    await advanceTime(13 * 60_000);
 
     expect(watch.hasText('00:00')).toBe(true);
     expect(timers.callbackCount).toBe(1);
@@ -116,7 +116,7 @@ describe('dimmed', () => {
     const {watch} = await createAppsInGame();
     await watch.tapClock();
     await watch.setDimmed(true);
-    await wait(90_000);
+    await advanceTime(90_000);
 
     await watch.setDimmed(false);
 

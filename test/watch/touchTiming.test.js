@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {getRemainingMs} from 'domain/gameClock';
 import {selectActiveGame} from 'store/watch/recordsSlice';
-import {createAppsInGame, perform, wait} from '../support/apps';
+import {createAppsInGame, performAction, advanceTime} from '../support/apps';
 import {createTouchEvent, touchDown, touchUp} from '../support/touchEvents';
 
 const CLOCK_BUTTON = /game clock$/;
@@ -19,7 +19,7 @@ test('40 start and stop cycles with 60 to 260 ms of touch delay lose no time', a
 
   for (const delayMs of delaysMs) {
     await watch.tapWithDelay(CLOCK_BUTTON, delayMs, 80);
-    await wait(5_000 - delayMs - 80);
+    await advanceTime(5_000 - delayMs - 80);
   }
 
   expect(getClockMs(watch)).toBe(720_000 - 40 * 5_000);
@@ -28,7 +28,7 @@ test('40 start and stop cycles with 60 to 260 ms of touch delay lose no time', a
 test('a team timeout stops the clock at touch-down', async () => {
   const {watch} = await createAppsInGame();
   await watch.tapClock();
-  await wait(10_000);
+  await advanceTime(10_000);
 
   await watch.tapWithDelay('timeout-home', 200, 150);
 
@@ -41,7 +41,7 @@ test('a play clock starts at touch-down', async () => {
   const touchMs = Date.now();
 
   await watch.tapWithDelay('25 second play clock', 200, 150);
-  await wait(30_000);
+  await advanceTime(30_000);
 
   expect(watch.vibrations.at(-1)).toMatchObject({
     pattern: 'triplePulse',
@@ -66,8 +66,8 @@ test.each([-50, 2_001])(
     const control = watch.getControl(CLOCK_BUTTON);
     const event = createTouchEvent({timestamp: performance.now() - latencyMs});
 
-    await perform(() => touchDown(control, event) && touchUp(control));
-    await wait(1_000);
+    await performAction(() => touchDown(control, event) && touchUp(control));
+    await advanceTime(1_000);
 
     expect(getClockMs(watch)).toBe(719_000);
   },
@@ -76,14 +76,14 @@ test.each([-50, 2_001])(
 test('an accessibility click ignores the touch-down of a cancelled gesture', async () => {
   const {watch} = await createAppsInGame();
   const control = watch.getControl(CLOCK_BUTTON);
-  await perform(() => {
+  await performAction(() => {
     touchDown(control);
     control.props.onResponderTerminate(createTouchEvent());
   });
-  await wait(30_000);
+  await advanceTime(30_000);
 
-  await perform(() => control.props.onClick({nativeEvent: {}}));
-  await wait(1_000);
+  await performAction(() => control.props.onClick({nativeEvent: {}}));
+  await advanceTime(1_000);
 
   expect(getClockMs(watch)).toBe(719_000);
 });
@@ -91,7 +91,7 @@ test('an accessibility click ignores the touch-down of a cancelled gesture', asy
 test('a tap ignores the touch-down of a cancelled gesture', async () => {
   const {watch} = await createAppsInGame();
   await watch.swipe(20, CLOCK_BUTTON);
-  await wait(30_000);
+  await advanceTime(30_000);
 
   await watch.runClock(1_000);
 
@@ -102,7 +102,7 @@ test('a finger that slides across the clock does not start it', async () => {
   const {watch} = await createAppsInGame();
   const control = watch.getControl(CLOCK_BUTTON);
 
-  await perform(
+  await performAction(
     () =>
       touchDown(control) && touchUp(control, createTouchEvent({pageX: 130})),
   );

@@ -14,7 +14,7 @@ const ATTEMPT_TIMEOUT_MS = 30_000;
 /** The delays before the second and the third attempt. */
 const RETRY_DELAYS_MS = [1_000, 3_000];
 
-function wait(delayMs: number): Promise<void> {
+function waitForDelay(delayMs: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, delayMs));
 }
 
@@ -86,7 +86,7 @@ export function createItemSender(
         if (retryDelayMs === undefined || isPermanent) {
           throw error;
         }
-        await wait(retryDelayMs);
+        await waitForDelay(retryDelayMs);
       }
     }
   };

@@ -31,7 +31,7 @@ export function FoulPlayer({foul, gameTitle}: Props) {
   const shownMs = scrubMs ?? playback.positionMs;
   const foulTime = formatFoulTime(foul);
 
-  function share() {
+  function shareFoul() {
     fileSharing
       .shareRecording(foul, gameTitle, foulTime)
       .catch(() => dispatch(noticeRaised('shareFailed')));
@@ -81,7 +81,7 @@ export function FoulPlayer({foul, gameTitle}: Props) {
           label={t('phone.foul.share', {foul: foulTime})}
           glyph={Share}
           color="textSecondary"
-          onPress={share}
+          onPress={shareFoul}
         />
       </View>
       {playback.hasFailed && (

@@ -19,7 +19,7 @@ export function RenameDialog({title, onRename, onCancel}: Props) {
   const isBlank = typedTitle.trim() === '';
   const showsError = hasSubmitted && isBlank;
 
-  function submit() {
+  function submitTitle() {
     setHasSubmitted(true);
     if (!isBlank) {
       onRename(typedTitle.trim());
@@ -30,7 +30,7 @@ export function RenameDialog({title, onRename, onCancel}: Props) {
     <PhoneDialog
       title={t('phone.detail.rename')}
       confirmLabel={t('phone.detail.save')}
-      onConfirm={submit}
+      onConfirm={submitTitle}
       onCancel={onCancel}>
       <Text size={13} weight="semiBold" color="textSecondary">
         {t('phone.detail.title')}
@@ -39,7 +39,7 @@ export function RenameDialog({title, onRename, onCancel}: Props) {
         label={t('phone.detail.title')}
         value={typedTitle}
         onChangeText={setTypedTitle}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitTitle}
         maxCharacterCount={MAX_TITLE_CHARACTERS}
         autoFocus
         autoCapitalize="words"
